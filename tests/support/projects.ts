@@ -1,0 +1,25 @@
+import { DEFAULT_ANGLES } from '@/lib/project/model';
+import { createProject } from '@/lib/project/projectEdits';
+
+/** A motor whose id and label are its port, and whose type follows from the port. */
+export function motor(port, overrides = {}) {
+  const type = port.startsWith('S') ? 'servo' : 'dc';
+  return { id: port, type, port, label: port, reversed: false, ...DEFAULT_ANGLES, ...overrides };
+}
+
+/** Frames are written `[durationMs, { S1: 180, M1: 'hold' }]`; a motor left out is at rest. */
+export function project(motors, frames = [], overrides = {}) {
+  const valueOf = (each, given = each.type === 'servo' ? each.homeAngle : 0) =>
+    given === 'hold' ? { target: 0, hold: true } : { target: given, hold: false };
+  return {
+    ...createProject('project-1', 'Arm', '2027-01-01T09:00:00.000Z'),
+    motors,
+    frames: frames.map(([durationMs, targets = {}], index) => ({
+      id: `frame-${index + 1}`,
+      durationMs,
+      note: '',
+      values: Object.fromEntries(motors.map((each) => [each.id, valueOf(each, targets[each.id])])),
+    })),
+    ...overrides,
+  };
+}
