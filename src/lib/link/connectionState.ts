@@ -1,23 +1,12 @@
 export type ConnectionStatus =
-  | 'off'
-  | 'unauthorized'
-  | 'idle'
-  | 'scanning'
-  | 'connecting'
-  | 'connected'
-  | 'lost';
+  'off' | 'unauthorized' | 'idle' | 'scanning' | 'connecting' | 'connected' | 'lost';
+
+/** What keeps this device from using Bluetooth at all. */
+export type RadioProblem = 'permissionDenied' | 'radioOff' | 'locationOff' | 'noBluetooth';
 
 /** Why there is no connection. Each has its own message and next action on screen. */
 export type LinkProblem =
-  | 'permissionDenied'
-  | 'radioOff'
-  | 'locationOff'
-  | 'noBluetooth'
-  | 'scanFailed'
-  | 'nothingFound'
-  | 'connectFailed'
-  | 'notARobot'
-  | 'disconnected';
+  RadioProblem | 'scanFailed' | 'nothingFound' | 'connectFailed' | 'notARobot' | 'disconnected';
 
 /** Something about the robot that the student should know, connected or not. */
 export type RobotAlert = 'switchOff' | 'checkBattery' | 'lineRefused';
@@ -42,3 +31,18 @@ export interface ConnectionState {
   problem: LinkProblem | null;
   alerts: readonly RobotAlert[];
 }
+
+export const DISCONNECTED: ConnectionState = {
+  status: 'idle',
+  deviceId: null,
+  deviceName: null,
+  firmwareVersion: null,
+  practice: false,
+  devices: [],
+  scanSecondsLeft: 0,
+  problem: null,
+  alerts: [],
+};
+
+/** It has no name of its own: the screens name it in the student's language. */
+export const PRACTICE_DEVICE: FoundDevice = { id: 'practice', name: null, rssi: null };
