@@ -1,0 +1,150 @@
+import type { Clock } from '@/lib/clock';
+import type { Port } from '@/lib/kit';
+import { parseReply, type MotorCommand } from '../protocol';
+import type { RobotTransport } from '../transport';
+import type { LinkSpeed } from './linkMeter';
+import { createMotorRecord } from './motorRecord';
+import { createOutbox } from './outbox';
+import type { Outgoing } from './replyQueue';
+import { createSilenceWatch } from './silenceWatch';
+import { createStopper } from './stopper';
+
+export type { LinkSpeed };
+
+export type ChannelEvent =
+  /** An ERR reply. Motion continues. */
+  | { type: 'refused'; code: string }
+  /** Nothing answered for 3 s of motion. The channel has already begun to stop. */
+  | { type: 'silent' }
+  /** A write hung, or writes keep failing. The channel has closed itself. */
+  | { type: 'broken' }
+  /** The outcome of a stop, whoever asked for it. */
+  | { type: 'stopped'; delivered: boolean };
+
+/** A running motion. It is asked at the moment of each write, so nothing goes stale in a queue. */
+export interface Feed {
+  /** What to write now: at most one write's worth, or nothing. */
+  take(): MotorCommand[];
+  /** A stop or the loss of the link has ended the motion. */
+  onCutOff(): void;
+}
+
+/** Everything written to the robot over one connection, and the replies to it. */
+export interface Channel {
+  greet(): void;
+  /** Ends any motion, then sends STOP and zeros. True once the robot has answered. Never rejects. */
+  stop(): Promise<boolean>;
+  /** Whether a DC motor may be turning, as far as we know. Still valid after `close`. */
+  mayBeMoving(): boolean;
+  /** The link is gone: ends any motion and pending stop, and writes and emits nothing more. */
+  close(): void;
+  /** Replaces the running motion, or with null ends it, without a STOP. */
+  setFeed(feed: Feed | null): void;
+  /** Tells the channel that the feed has something new. */
+  flush(): void;
+  lastSent(port: Port): number | undefined;
+  turningPorts(): Port[];
+  speed(): LinkSpeed;
+}
+
+export function createChannel(
+  transport: Pick<RobotTransport, 'write' | 'onLine'>,
+  clock: Clock,
+  onEvent: (event: ChannelEvent) => void,
+): Channel {
+  let feed: Feed | null = null;
+  let closed = false;
+  // A spoilt HELLO may be answered by ERR, which is nothing to tell the student.
+  let onlyGreeted = true;
+
+  const motors = createMotorRecord();
+  const outbox = createOutbox({
+    clock,
+    write: (text) => transport.write(text),
+    pull() {
+      const commands = feed?.take() ?? [];
+      if (commands.length > 0) silence.sent(commands);
+      return commands.map(motorLine);
+    },
+    onWrite(lines) {
+      for (const { command } of lines) {
+        if (command !== 'HELLO') onlyGreeted = false;
+        if (typeof command !== 'string') motors.sent(command);
+      }
+    },
+    onBroken() {
+      close();
+      onEvent({ type: 'broken' });
+    },
+  });
+  const stopper = createStopper({
+    clock,
+    send: outbox.send,
+    mayRetry: () => feed === null,
+    onOutcome(delivered) {
+      if (delivered) motors.turningPorts().forEach(motors.confirmed);
+      onEvent({ type: 'stopped', delivered });
+    },
+  });
+  const silence = createSilenceWatch(
+    clock,
+    (commands) => outbox.send(commands.map(motorLine)),
+    () => {
+      void stop();
+      onEvent({ type: 'silent' });
+    },
+  );
+  const stopListening = transport.onLine((line) => {
+    const reply = parseReply(line);
+    if (closed || onlyGreeted || !reply || reply.type === 'handshake') return;
+    silence.reset();
+    if (reply.type === 'error') onEvent({ type: 'refused', code: reply.code });
+    outbox.answered(reply.type === 'ok');
+  });
+
+  function motorLine(command: MotorCommand): Outgoing {
+    return { command, onAccepted: () => motors.confirmed(command.port) };
+  }
+
+  /** The motion hears last, so that whatever its owner does next finds the channel in order. */
+  function endMotionWith<Result>(action: () => Result): Result {
+    const ended = feed;
+    feed = null;
+    silence.reset();
+    outbox.clear();
+    const result = action();
+    ended?.onCutOff();
+    return result;
+  }
+
+  function stop(): Promise<boolean> {
+    if (closed) return Promise.resolve(false);
+    const zeros = motors.turningPorts().map((port) => ({ port, value: 0 }));
+    return endMotionWith(() => stopper.stop(zeros));
+  }
+
+  function close() {
+    if (closed) return;
+    closed = true;
+    endMotionWith(() => {
+      stopListening();
+      outbox.close();
+      stopper.close();
+    });
+  }
+
+  return {
+    greet: () => outbox.send([{ command: 'HELLO' }]),
+    stop,
+    mayBeMoving: () => motors.turningPorts().length > 0,
+    close,
+    setFeed(next) {
+      if (closed) next?.onCutOff();
+      else feed = next;
+    },
+    flush: outbox.flush,
+    lastSent: motors.lastSent,
+    turningPorts: motors.turningPorts,
+    speed: outbox.speed,
+  };
+}
