@@ -1,0 +1,2 @@
+// Metro needs no Babel config; Jest does.
+module.exports = { presets: ['babel-preset-expo'] };
