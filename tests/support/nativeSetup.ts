@@ -18,3 +18,8 @@ jest.mock('expo-constants', () => {
   const expoConfig = require('../../app.json').expo;
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+jest.mock('@/lib/crash/crashReporter', () => {
+  const actual = jest.requireActual('@/lib/crash/crashReporter');
+  return { ...actual, createLocalCrashReporter: () => actual.noOpCrashReporter };
+});

@@ -1,0 +1,87 @@
+import { surveyCopies, type Copies, type Survey } from './copies';
+import type { FileContent, FileStore } from './fileStore';
+import { fileText, type Codec } from './format';
+
+/** One stored value. Wherever the app is killed, the old value or the new one is left. */
+export interface SafeFile<Value> {
+  /** Judges files that have already been read. Changes nothing on disk. */
+  openFrom(contents: ReadonlyMap<string, FileContent | undefined>): Survey<Value>;
+  open(): Promise<Survey<Value>>;
+  /** Leaves files of a newer format alone. One save or removal at a time. */
+  save(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** Nothing is half done: there is no `.tmp`, and the main file, if any, is the newest copy. */
+interface Tidy {
+  revision: number;
+  hasMain: boolean;
+}
+
+export function createSafeFile<Value>(
+  files: FileStore,
+  main: string,
+  codec: Codec<Value>,
+): SafeFile<Value> {
+  const tmp = `${main}.tmp`;
+  const bak = `${main}.bak`;
+  const damaged = `${main}.damaged`;
+
+  /** While this is known, a save begins with the write that makes it durable, and reads nothing. */
+  let tidy: Tidy | undefined;
+
+  async function readCopies(): Promise<Copies> {
+    const contents = await Promise.all([main, tmp, bak].map(files.read));
+    return { main: contents[0], tmp: contents[1], bak: contents[2] };
+  }
+
+  function judge(copies: Copies): Survey<Value> {
+    const survey = surveyCopies(copies, codec);
+    const { newest, problem } = survey;
+    const hasMain = copies.main !== undefined;
+    const isTidy = !problem && copies.tmp === undefined && hasMain === (newest?.copy === 'main');
+    tidy = isTidy ? { revision: newest?.revision ?? 0, hasMain } : undefined;
+    return survey;
+  }
+
+  /** Finishes or clears what a kill or a failure left. Undefined for files of a newer format. */
+  async function tidyUp(): Promise<Tidy | undefined> {
+    const copies = await readCopies();
+    const { newest, problem } = surveyCopies(copies, codec);
+    if (problem === 'newerFormat') return undefined;
+
+    if (copies.main !== undefined && newest?.copy !== 'main') {
+      const mainAlone = surveyCopies({ ...copies, tmp: undefined }, codec);
+      await files.move(main, mainAlone.newest?.copy === 'main' ? bak : damaged);
+    }
+    await (newest?.copy === 'tmp' ? files.move(tmp, main) : files.remove([tmp]));
+    return { revision: newest?.revision ?? 0, hasMain: !!newest && newest.copy !== 'bak' };
+  }
+
+  return {
+    openFrom: (contents) =>
+      judge({ main: contents.get(main), tmp: contents.get(tmp), bak: contents.get(bak) }),
+
+    open: async () => judge(await readCopies()),
+
+    async save(value) {
+      const before = tidy ?? (await tidyUp());
+      if (!before) return;
+      const revision = before.revision + 1;
+      tidy = undefined;
+      await files.write(tmp, fileText(codec, value, revision));
+      // A move deletes its target first, so the old value steps aside before it is replaced.
+      if (before.hasMain) await files.move(main, bak);
+      await files.move(tmp, main);
+      tidy = { revision, hasMain: true };
+    },
+
+    async remove() {
+      const found = tidy ? {} : surveyCopies(await readCopies(), codec);
+      tidy = undefined;
+      // The newest copy is the last to go, or a kill would bring an older one back.
+      const last = found.newest && !found.problem ? { main, tmp, bak }[found.newest.copy] : main;
+      await files.remove([...[damaged, tmp, bak, main].filter((path) => path !== last), last]);
+    },
+  };
+}
