@@ -45,13 +45,16 @@ export async function runScan(
     if (!known && !transport.usesChooser) publish();
   }
 
+  // A chooser's task lives on as the connection, and its end must not stop a later scan.
+  let scanning = true;
   await task.step(() => {
     task.onEnd(() => {
       cancelTick?.();
-      transport.stopScan();
+      if (scanning) transport.stopScan();
     });
     if (!transport.usesChooser) scheduleTick();
     return transport.scan({ showAll }, onFound);
   });
+  scanning = false;
   return [...found.values()];
 }
