@@ -9,7 +9,7 @@ export interface VirtualClock extends Clock {
   pendingTimers(): number;
 }
 
-/** With `displayFrameMs`, timers fire only on display frames, as they do on Android. */
+/** With `displayFrameMs`, timers with a delay fire only on display frames, as they do on Android. */
 export function createVirtualClock({ displayFrameMs = 0 } = {}): VirtualClock {
   let now = 0;
   let timers: { dueAt: number; run: () => void }[] = [];
@@ -20,7 +20,7 @@ export function createVirtualClock({ displayFrameMs = 0 } = {}): VirtualClock {
   return {
     now: () => now,
     after(delayMs, run) {
-      const timer = { dueAt: firingTime(now + Math.max(0, delayMs)), run };
+      const timer = { dueAt: delayMs > 0 ? firingTime(now + delayMs) : now, run };
       const later = timers.findIndex(({ dueAt }) => dueAt > timer.dueAt);
       timers.splice(later < 0 ? timers.length : later, 0, timer);
       return () => {

@@ -25,8 +25,8 @@ export type ChannelEvent =
 export interface Feed {
   /** What to write now: at most one write's worth, or nothing. */
   take(): MotorCommand[];
-  /** A stop or the loss of the link has ended the motion. */
-  onCutOff(): void;
+  /** The channel has let go of this feed: it was replaced or stopped, or the link is gone. */
+  onEnd(): void;
 }
 
 /** Everything written to the robot over one connection, and the replies to it. */
@@ -38,12 +38,11 @@ export interface Channel {
   mayBeMoving(): boolean;
   /** The link is gone: ends any motion and pending stop, and writes and emits nothing more. */
   close(): void;
-  /** Replaces the running motion, or with null ends it, without a STOP. */
+  /** Starts a motion, after zeros for any that it replaces. Null says that a motion is complete. */
   setFeed(feed: Feed | null): void;
   /** Tells the channel that the feed has something new. */
   flush(): void;
   lastSent(port: Port): number | undefined;
-  turningPorts(): Port[];
   speed(): LinkSpeed;
 }
 
@@ -61,11 +60,7 @@ export function createChannel(
   const outbox = createOutbox({
     clock,
     write: (text) => transport.write(text),
-    pull() {
-      const commands = feed?.take() ?? [];
-      if (commands.length > 0) silence.sent(commands);
-      return commands.map(motorLine);
-    },
+    pull: () => motionLines(feed?.take() ?? []),
     onWrite(lines) {
       for (const { command } of lines) {
         if (command !== 'HELLO') onlyGreeted = false;
@@ -82,18 +77,14 @@ export function createChannel(
     send: outbox.send,
     mayRetry: () => feed === null,
     onOutcome(delivered) {
-      if (delivered) motors.turningPorts().forEach(motors.confirmed);
+      if (delivered) motors.zeros().forEach(motors.confirmed);
       onEvent({ type: 'stopped', delivered });
     },
   });
-  const silence = createSilenceWatch(
-    clock,
-    (commands) => outbox.send(commands.map(motorLine)),
-    () => {
-      void stop();
-      onEvent({ type: 'silent' });
-    },
-  );
+  const silence = createSilenceWatch(clock, sendMotion, () => {
+    void stop();
+    onEvent({ type: 'silent' });
+  });
   const stopListening = transport.onLine((line) => {
     const reply = parseReply(line);
     if (closed || onlyGreeted || !reply || reply.type === 'handshake') return;
@@ -102,8 +93,13 @@ export function createChannel(
     outbox.answered(reply.type === 'ok');
   });
 
-  function motorLine(command: MotorCommand): Outgoing {
-    return { command, onAccepted: () => motors.confirmed(command.port) };
+  function motionLines(commands: readonly MotorCommand[]): Outgoing[] {
+    if (commands.length > 0) silence.sent(commands);
+    return commands.map((command) => ({ command, onAccepted: () => motors.confirmed(command) }));
+  }
+
+  function sendMotion(commands: readonly MotorCommand[]) {
+    outbox.send(motionLines(commands));
   }
 
   /** The motion hears last, so that whatever its owner does next finds the channel in order. */
@@ -113,14 +109,21 @@ export function createChannel(
     silence.reset();
     outbox.clear();
     const result = action();
-    ended?.onCutOff();
+    ended?.onEnd();
     return result;
   }
 
   function stop(): Promise<boolean> {
     if (closed) return Promise.resolve(false);
-    const zeros = motors.turningPorts().map((port) => ({ port, value: 0 }));
-    return endMotionWith(() => stopper.stop(zeros));
+    return endMotionWith(() => stopper.stop(motors.zeros()));
+  }
+
+  function setFeed(next: Feed | null) {
+    if (closed) return next?.onEnd();
+    const ended = feed;
+    feed = next;
+    if (next) sendMotion(ended ? motors.zeros() : []);
+    ended?.onEnd();
   }
 
   function close() {
@@ -136,15 +139,11 @@ export function createChannel(
   return {
     greet: () => outbox.send([{ command: 'HELLO' }]),
     stop,
-    mayBeMoving: () => motors.turningPorts().length > 0,
+    mayBeMoving: () => motors.zeros().length > 0,
     close,
-    setFeed(next) {
-      if (closed) next?.onCutOff();
-      else feed = next;
-    },
+    setFeed,
     flush: outbox.flush,
     lastSent: motors.lastSent,
-    turningPorts: motors.turningPorts,
     speed: outbox.speed,
   };
 }

@@ -4,8 +4,10 @@ import type { Clock } from '@/lib/clock';
 const MEMORY = 9;
 
 export interface LinkSpeed {
-  /** From one write until the next may start. */
+  /** From one write until the next may start, on average. */
   readonly writeMs: number;
+  /** The same at its usual worst, which is what a link that is kept busy settles at. */
+  readonly slowWriteMs: number;
   /** From a write until its reply. */
   readonly roundTripMs: number;
 }
@@ -28,7 +30,15 @@ export function createLinkMeter(clock: Clock): LinkMeter {
   }
 
   return {
-    speed: () => ({ writeMs: median(writes), roundTripMs: median(roundTrips) }),
+    speed() {
+      // The slowest is left out, since one stall says nothing about the next write.
+      const usual = ascending(writes).slice(0, -1);
+      return {
+        writeMs: usual.reduce((sum, each) => sum + each / usual.length, 0),
+        slowWriteMs: usual.at(-1) ?? 0,
+        roundTripMs: ascending(roundTrips)[roundTrips.length >> 1] ?? 0,
+      };
+    },
     wrote() {
       wroteAt = clock.now();
     },
@@ -40,6 +50,6 @@ export function createLinkMeter(clock: Clock): LinkMeter {
   };
 }
 
-function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+function ascending(values: readonly number[]): number[] {
+  return [...values].sort((a, b) => a - b);
 }

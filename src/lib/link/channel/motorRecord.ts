@@ -3,11 +3,10 @@ import { isDcPort, type MotorCommand } from '../protocol';
 
 export interface MotorRecord {
   lastSent(port: Port): number | undefined;
-  /** The DC ports given a speed and not known to have stopped since. */
-  turningPorts(): Port[];
+  /** A zero for each DC motor that was given a speed and is not known to have stopped since. */
+  zeros(): MotorCommand[];
   sent(command: MotorCommand): void;
-  /** The robot has taken this port's line, or a STOP. */
-  confirmed(port: Port): void;
+  confirmed(command: MotorCommand): void;
 }
 
 /** What this connection has told each motor. */
@@ -16,13 +15,13 @@ export function createMotorRecord(): MotorRecord {
   const turning = new Set<Port>();
   return {
     lastSent: (port) => values.get(port),
-    turningPorts: () => [...turning],
+    zeros: () => [...turning].map((port) => ({ port, value: 0 })),
     sent({ port, value }) {
       values.set(port, value);
       if (isDcPort(port) && value !== 0) turning.add(port);
     },
-    confirmed(port) {
-      if (values.get(port) === 0) turning.delete(port);
+    confirmed({ port, value }) {
+      if (value === 0 && values.get(port) === 0) turning.delete(port);
     },
   };
 }

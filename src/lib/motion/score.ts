@@ -1,0 +1,125 @@
+import type { MotorCommand } from '@/lib/link/protocol';
+import { servosOf, valueIn, type Motor } from '@/lib/project/model';
+import { clamp } from '@/lib/range';
+import { toRobotValue } from './formula';
+import { frameIndexAt, startOf, valueAfter, valueAt, type Timeline } from './timeline';
+
+export interface ScoreOptions {
+  stepMs: number;
+  fromFrame?: number;
+  /** Servos that stand still throughout, and get one line at the start in place of samples. */
+  placedOnce?: readonly Motor[];
+}
+
+/**
+ * What a timeline asks of the robot, worked out on demand. Its times run on through the passes of
+ * a loop, and a step is a time at which lines are due.
+ */
+export interface Score {
+  readonly servos: readonly Motor[];
+  readonly dcMotors: readonly Motor[];
+  readonly stepMs: number;
+  /** The first step. It starts the DC motors and has no samples. */
+  readonly startMs: number;
+  /** The last step, or Infinity while looping. */
+  endMs(): number;
+  /** Turning the loop off ends the score with the pass that plays at `timeMs`. */
+  setLoop(loop: boolean, timeMs: number): void;
+  stepAfter(timeMs: number): number;
+  /** The lines of one step, as a link that keeps up gets them. */
+  linesAt(timeMs: number): MotorCommand[];
+  /** The servo's sample that lies nearest in time. */
+  sampleNear(servo: Motor, timeMs: number): number;
+  /** The speed that each DC motor should have. */
+  speedsAt(timeMs: number): MotorCommand[];
+  positionAt(timeMs: number): Position;
+}
+
+export interface Position {
+  /** Into the current pass. */
+  elapsedMs: number;
+  looped: boolean;
+}
+
+export function commandFor(motor: Motor, value: number): MotorCommand {
+  return { port: motor.port, value: toRobotValue(motor, value) };
+}
+
+export function createScore(timeline: Timeline, options: ScoreOptions): Score {
+  const { stepMs, fromFrame = 0, placedOnce = [] } = options;
+  const { totalMs } = timeline;
+  const servos = servosOf(timeline.motors);
+  const sampled = servos.filter((servo) => !placedOnce.includes(servo));
+  const dcMotors = timeline.motors.filter((motor) => motor.type === 'dc');
+  const startMs = startOf(timeline, fromFrame);
+  let endMs = totalMs;
+
+  function positionAt(timeMs: number): Position {
+    const boundedMs = Math.min(timeMs, endMs);
+    const passesDone = Math.max(0, Math.ceil(boundedMs / totalMs) - 1);
+    return { elapsedMs: boundedMs - passesDone * totalMs, looped: passesDone > 0 };
+  }
+
+  /** The frame that plays from `timeMs` on, so at an edge the one that starts there. */
+  function frameFrom(timeMs: number) {
+    const passStartMs = Math.floor(timeMs / totalMs) * totalMs;
+    const index = frameIndexAt(timeline, Math.floor(timeMs - passStartMs) + 1);
+    return {
+      index,
+      looped: passStartMs > 0,
+      fromMs: passStartMs + startOf(timeline, index),
+      untilMs: passStartMs + startOf(timeline, index + 1),
+    };
+  }
+
+  function stepsAround(timeMs: number) {
+    const { fromMs, untilMs } = frameFrom(timeMs);
+    const before = fromMs + Math.floor((timeMs - fromMs) / stepMs) * stepMs;
+    return { before, after: Math.min(before + stepMs, untilMs) };
+  }
+
+  const firstSampleMs = stepsAround(startMs).after;
+
+  function sampleAt(servo: Motor, timeMs: number): MotorCommand {
+    const { elapsedMs, looped } = positionAt(timeMs);
+    return commandFor(servo, valueAt(timeline, servo, elapsedMs, looped));
+  }
+
+  function speedsAt(timeMs: number, motors = dcMotors): MotorCommand[] {
+    if (timeMs >= endMs) return motors.map((motor) => commandFor(motor, 0));
+    const { index, looped } = frameFrom(timeMs);
+    return motors.map((motor) => commandFor(motor, valueAfter(timeline, motor, index, looped)));
+  }
+
+  function dcMotorsSetAt(timeMs: number): Motor[] {
+    const joinsMidway = timeMs === startMs && fromFrame > 0;
+    if (joinsMidway || timeMs === endMs) return dcMotors;
+    const { index, fromMs } = frameFrom(timeMs);
+    const frame = timeline.frames[index];
+    if (!frame || timeMs !== fromMs) return [];
+    return dcMotors.filter((motor) => !valueIn(frame, motor).hold);
+  }
+
+  return {
+    servos,
+    dcMotors,
+    stepMs,
+    startMs,
+    endMs: () => endMs,
+    setLoop(loop, timeMs) {
+      if (timeMs < endMs) endMs = loop ? Infinity : (Math.floor(timeMs / totalMs) + 1) * totalMs;
+    },
+    stepAfter: (timeMs) => (timeMs < endMs ? stepsAround(timeMs).after : Infinity),
+    linesAt: (timeMs) => [
+      ...(timeMs === startMs ? placedOnce : sampled).map((servo) => sampleAt(servo, timeMs)),
+      ...speedsAt(timeMs, dcMotorsSetAt(timeMs)),
+    ],
+    sampleNear(servo, timeMs) {
+      const boundedMs = clamp(timeMs, firstSampleMs, endMs);
+      const { before, after } = stepsAround(boundedMs);
+      return sampleAt(servo, boundedMs - before < after - boundedMs ? before : after).value;
+    },
+    speedsAt,
+    positionAt,
+  };
+}

@@ -1,0 +1,41 @@
+import type { Clock } from '@/lib/clock';
+import type { Port } from '@/lib/kit';
+import type { Channel } from '@/lib/link/channel';
+import { countFitting, type MotorCommand } from '@/lib/link/protocol';
+import type { Motion } from './motion';
+
+export interface FollowMotion extends Motion {
+  aimAt(pose: readonly MotorCommand[]): void;
+}
+
+/** Keeps servos on a pose that keeps changing: each gets its newest angle, at most once a step. */
+export function startFollowing(
+  firstPose: readonly MotorCommand[],
+  channel: Channel,
+  clock: Clock,
+  stepMs: number,
+): FollowMotion {
+  let pose = firstPose;
+  const dueAt = new Map<Port, number>();
+
+  const dueAtOf = ({ port }: MotorCommand) => dueAt.get(port) ?? 0;
+  const isDue = (command: MotorCommand) => dueAtOf(command) <= clock.now();
+
+  return {
+    aimAt(next) {
+      pose = next;
+      channel.flush();
+    },
+    take() {
+      const moved = pose
+        .filter((command) => isDue(command) && channel.lastSent(command.port) !== command.value)
+        .sort((a, b) => dueAtOf(a) - dueAtOf(b));
+      const lines = moved.slice(0, countFitting(moved));
+      for (const { port } of lines) dueAt.set(port, clock.now() + stepMs);
+      return lines;
+    },
+    waitMs: () => stepMs,
+    isDone: () => pose.every(isDue),
+    isBehind: () => false,
+  };
+}
