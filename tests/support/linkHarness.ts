@@ -17,6 +17,7 @@ export function watchConnection(bluetooth, practice = createPracticeRobot()) {
   return {
     ...seen,
     connection,
+    bluetooth,
     practice,
     state: () => seen.states.at(-1),
     /** Every status so far, without repeats in a row. */
@@ -28,7 +29,7 @@ export function watchConnection(bluetooth, practice = createPracticeRobot()) {
       const motion = { cutOff: false };
       const commands = [{ port: 'M1', value: 60 }];
       const channel = connection.channel();
-      channel.setFeed({ take: () => commands.splice(0), onCutOff: () => (motion.cutOff = true) });
+      channel.setFeed({ take: () => commands.splice(0), onEnd: () => (motion.cutOff = true) });
       channel.flush();
       return motion;
     },

@@ -59,15 +59,25 @@ export function createConnection(options: ConnectionOptions): Connection {
       await steps();
       return true;
     } catch (error) {
-      if (slot.current() !== activity) return false;
-      slot.clear();
-      const fallback = report.state().status === 'scanning' ? 'scanFailed' : 'connectFailed';
-      const problem = error instanceof LinkError ? error.problem : fallback;
-      if (!activity.automatic || problem === 'radioOff') report.ended(problem);
-      const cause = error instanceof LinkError ? error.cause : error;
-      if (cause && problem === fallback) onError(cause);
+      if (slot.current() === activity) await reportFailure(activity, error);
       return false;
     }
+  }
+
+  async function reportFailure(activity: Activity, error: unknown) {
+    activity.task.end();
+    const unexplained = report.state().status === 'scanning' ? 'scanFailed' : 'connectFailed';
+    let problem = error instanceof LinkError ? error.problem : unexplained;
+    const cause = error instanceof LinkError ? error.cause : error;
+    if (cause && problem === unexplained) onError(cause);
+
+    if (problem === 'connectFailed' && (await isRadioOff(activity.transport, clock))) {
+      problem = 'radioOff';
+    }
+    if (slot.current() !== activity) return;
+    slot.clear();
+    // A failed reconnect changes nothing: the robot is still lost.
+    if (!activity.automatic || problem === 'radioOff') report.ended(problem);
   }
 
   async function join(activity: Activity, deviceId: string) {
@@ -93,8 +103,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     const activity = slot.begin(transport, { automatic: true });
     report.update({ status: 'lost', firmwareVersion: null });
     void run(activity, async () => {
-      // Switching the radio off drops the link too, and that news can come first.
-      if (await isRadioOff(activity.task, transport, clock)) throw new LinkError('radioOff');
+      if (await isRadioOff(transport, clock)) throw new LinkError('radioOff');
       activity.task.throwIfOver();
       report.update({ problem: 'disconnected' });
       if (mayReconnect) await join(activity, deviceId);

@@ -22,14 +22,13 @@ export async function requireRadio(
   if (problem) throw new LinkError(problem);
 }
 
-/** A radio that does not answer in time, or fails to, counts as on. */
-export async function isRadioOff(
-  task: Task,
-  transport: RobotTransport,
-  clock: Clock,
-): Promise<boolean> {
-  const check = () => transport.checkRadio({ prompt: false }).catch(() => null);
-  return (await task.step(() => waitAtMost(clock, SETTLE_LIMIT_MS, check()))) === 'radioOff';
+/**
+ * Switching the radio off breaks a link before the radio says so, and would get the wrong blame.
+ * A radio that gives no answer in time counts as on.
+ */
+export async function isRadioOff(transport: RobotTransport, clock: Clock): Promise<boolean> {
+  const check = transport.checkRadio({ prompt: false }).catch(() => null);
+  return (await waitAtMost(clock, SETTLE_LIMIT_MS, check)) === 'radioOff';
 }
 
 /** The radio problem behind this state, if it can be fixed outside the app. */

@@ -11,22 +11,31 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 /** For behaviour that only one system has. The other does not list the test. */
 export const on = (os) => (Platform.OS === os ? test : () => {});
 
-export async function destroyManager() {
+const connections = [];
+
+/** The library's manager is a singleton, so a link left alive would use the next test's phone. */
+export async function cleanUp() {
+  for (const connection of connections.splice(0)) void connection.disconnect();
   await BleManager.sharedInstance?.destroy();
+  await pass(20_000);
+  jest.clearAllTimers();
+}
+
+function watch(transport) {
+  const link = watchConnection(transport);
+  connections.push(link.connection);
+  return link;
 }
 
 export function withFakeTime() {
   beforeEach(() => jest.useFakeTimers());
-  afterEach(async () => {
-    await destroyManager();
-    jest.clearAllTimers();
-  });
+  afterEach(cleanUp);
 }
 
 /** The whole link on a phone: state machine, transport and library, over the fake native module. */
 export function linkOnPhone(options) {
   const phone = installFakeBlePlx(options);
-  const link = watchConnection(createBluetoothTransport());
+  const link = watch(createBluetoothTransport());
   const tap = ({ id, name } = phone.robot) => link.connection.connect({ id, name, rssi: null });
   return { ...link, system: phone, phone, robot: phone.robot, tap };
 }
@@ -34,7 +43,7 @@ export function linkOnPhone(options) {
 /** The same in a browser, where a tap is a pick in the chooser. */
 export function linkInBrowser(options) {
   const browser = createFakeWebBluetooth(options);
-  const link = watchConnection(createWebBluetoothTransport(browser.bluetooth));
+  const link = watch(createWebBluetoothTransport(browser.bluetooth));
   async function tap(robot = browser.robot) {
     browser.choose = () => robot;
     await link.connection.scan({ showAll: true });
