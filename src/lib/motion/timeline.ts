@@ -30,7 +30,12 @@ export function frameIndexAt(timeline: Timeline, timeMs: number): number {
  * A motor's angle or speed at the end of frame `index`, with hold resolved; index -1 gives its
  * value before the first frame. `looped` means a pass after the first, which follows the last frame.
  */
-export function valueAfter(timeline: Timeline, motor: Motor, index: number, looped = false): number {
+export function valueAfter(
+  timeline: Timeline,
+  motor: Motor,
+  index: number,
+  looped = false,
+): number {
   for (let at = index; at >= 0; at--) {
     const frame = timeline.frames[at];
     const value = frame && valueIn(frame, motor);

@@ -13,14 +13,38 @@ import {
 } from './model';
 import { textProblem } from './typedText';
 
+export const MOTOR_TYPES: readonly MotorType[] = ['servo', 'dc'];
+
 /** The ports that the motor `motorId` may take, its own included. */
 export function freePorts(project: Project, type: MotorType, motorId: string): Port[] {
   const others = project.motors.filter((motor) => motor.id !== motorId);
   return PORTS[type].filter((port) => others.every((motor) => motor.port !== port));
 }
 
+/** An unnamed motor on the first free port, if there is one. */
+export function nextMotor(project: Project, id: string): Motor | undefined {
+  return MOTOR_TYPES.flatMap((type) =>
+    freePorts(project, type, id).map((port) => ({
+      id,
+      type,
+      port,
+      label: '',
+      reversed: false,
+      ...DEFAULT_ANGLES,
+    })),
+  )[0];
+}
+
 export function hasValidLimits(motor: Motor): boolean {
   return motor.type === 'dc' || motor.minAngle < motor.maxAngle;
+}
+
+export function canSaveMotor(project: Project, motor: Motor): boolean {
+  return (
+    freePorts(project, motor.type, motor.id).includes(motor.port) &&
+    hasValidLimits(motor) &&
+    !textProblem(motor.label, LABEL_LENGTH)
+  );
 }
 
 /** The motor as it would be stored: label trimmed, home within the limits. */
@@ -34,11 +58,7 @@ export function tidyMotor(motor: Motor): Motor {
 
 /** Adds the motor, or replaces the one with its id. An invalid motor changes nothing. */
 export function saveMotor(project: Project, draft: Motor): Project {
-  const valid =
-    freePorts(project, draft.type, draft.id).includes(draft.port) &&
-    hasValidLimits(draft) &&
-    !textProblem(draft.label, LABEL_LENGTH);
-  if (!valid) return project;
+  if (!canSaveMotor(project, draft)) return project;
 
   const motor = tidyMotor(draft);
   const old = project.motors.find(({ id }) => id === motor.id);

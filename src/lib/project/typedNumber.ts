@@ -3,8 +3,7 @@ import { fitToRange, type Range } from '@/lib/range';
 export type Unit = 'milliseconds' | 'degrees' | 'percent';
 
 export type NumberReading =
-  | { value: number; problem: null | 'clamped' | 'snapped' }
-  | { value: null; problem: 'unreadable' };
+  { value: number; problem: null | 'clamped' | 'snapped' } | { value: null; problem: 'unreadable' };
 
 /** The ways in which people write each unit, with what one of them is worth. */
 const UNIT_SPELLINGS: Record<Unit, [spelling: RegExp, factor: number][]> = {
