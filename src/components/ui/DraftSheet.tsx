@@ -1,0 +1,81 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Row } from './Row';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useGoBack } from './useGoBack';
+import type { Draft } from './useDraft';
+
+interface Props<Value> extends Pick<SheetProps, 'title' | 'size' | 'pinned' | 'children'> {
+  draft: Draft<Value>;
+  /** Shown to the left of Cancel and Save. */
+  tools?: ReactNode;
+  saveLabel?: string;
+  onSave: () => void;
+}
+
+/** A sheet with Cancel and Save, which asks before any way out loses a changed draft. */
+export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }: Props<Value>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const close = useGoBack();
+  const [asking, setAsking] = useState(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!draft.needsSaving()) return;
+        event.preventDefault();
+        setAsking(true);
+      }),
+    [navigation, draft],
+  );
+
+  function discard() {
+    draft.release();
+    close();
+  }
+
+  const footer = asking ? (
+    <DiscardQuestion onDiscard={discard} onKeep={() => setAsking(false)} />
+  ) : (
+    <>
+      {tools && (
+        <Row wrap style={styles.lead}>
+          {tools}
+        </Row>
+      )}
+      <Row>
+        <Button label={t('common.cancel')} onPress={close} />
+        <Button look="primary" label={saveLabel ?? t('common.save')} onPress={onSave} />
+      </Row>
+    </>
+  );
+  return <Sheet {...sheet} footer={footer} onClose={close} />;
+}
+
+function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('draft.question'));
+  // "Keep editing" is wide enough to cover where Cancel was, so a double tap loses nothing.
+  return (
+    <>
+      <Text role="alert" bold style={styles.lead}>
+        {t('draft.question')}
+      </Text>
+      <Row>
+        <Button look="danger" label={t('draft.discard')} onPress={onDiscard} />
+        <Button look="primary" label={t('draft.keep')} onPress={onKeep} style={styles.keep} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { flexGrow: 1, flexShrink: 1 },
+  keep: { minWidth: 180 },
+});

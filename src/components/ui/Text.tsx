@@ -1,0 +1,43 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useColors, type ColorName } from '@/theme/colors';
+import { fonts } from '@/theme/fonts';
+import { MAX_PANEL_TEXT_SCALE, MAX_TEXT_SCALE, textSizes } from '@/theme/metrics';
+
+const MaxScale = createContext(MAX_TEXT_SCALE);
+
+/** Wraps bars and panels, whose room is fixed, so that large system text still fits them. */
+export function PanelText({ children }: { children: ReactNode }) {
+  return <MaxScale value={MAX_PANEL_TEXT_SCALE}>{children}</MaxScale>;
+}
+
+interface Props extends TextProps {
+  size?: keyof typeof textSizes;
+  color?: ColorName;
+  bold?: boolean;
+  /** Digits of equal width, for a readout that should not jitter. */
+  tabular?: boolean;
+}
+
+export function Text({ size = 'body', color = 'text', bold, tabular, style, ...props }: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={use(MaxScale)}
+      {...props}
+      style={[
+        styles[size],
+        bold || size === 'title' ? styles.bold : styles.regular,
+        tabular && styles.tabular,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textSizes,
+  ...fonts,
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { TextLength } from '@/lib/project/model';
+import { textProblem } from '@/lib/project/typedText';
+import { useColors } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import { FieldWarning } from './FieldWarning';
+import { Input } from './Input';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  value: string;
+  length: TextLength;
+  /** An empty field is a fault only once the student has tried to save it. */
+  triedSaving?: boolean;
+}
+
+/** Has no `maxLength`, which would cut pinyin off before it becomes characters. */
+export function TextField({ label, length, triedSaving, ...props }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const problem = textProblem(props.value, length);
+  const shown = problem === 'empty' && !triedSaving ? null : problem;
+  return (
+    <View style={styles.field}>
+      <Text bold>{label}</Text>
+      <Input
+        aria-label={label}
+        {...props}
+        style={[styles.input, { borderColor: shown ? colors.warning : colors.outline }]}
+      />
+      {shown && <FieldWarning text={t(`field.${shown}`, { max: length.max })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: { borderWidth: 1, borderRadius: radius.md, paddingHorizontal: space.md },
+});

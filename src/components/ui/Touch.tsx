@@ -1,0 +1,35 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DISABLED_OPACITY } from '@/theme/metrics';
+
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: it has a spoken label and shows that it is pressed. */
+export function Touch({ label, style, disabled, ...props }: TouchProps) {
+  const pressedStyle = useReducedMotion() ? styles.faded : styles.shrunk;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      {...props}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shrunk: { transform: [{ scale: 0.97 }] },
+  faded: { opacity: 0.7 },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+export function useKeyPress(matches: (event: KeyboardEvent) => boolean, onPress: () => void) {
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    // While pinyin is being composed, keys belong to the input method.
+    if (event.isComposing || !matches(event)) return;
+    event.preventDefault();
+    onPress();
+  });
+  useEffect(() => {
+    const listener = (event: KeyboardEvent) => onKeyDown(event);
+    // In the capture phase, because text inputs keep their key events to themselves.
+    document.addEventListener('keydown', listener, true);
+    return () => document.removeEventListener('keydown', listener, true);
+  }, []);
+}
+
+/** Moves the focus into `view`, and back to where it was when the view closes. */
+export function useFocusWhileOpen(view: RefObject<View | null>) {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    if (!(document.activeElement instanceof HTMLInputElement)) view.current?.focus();
+    return () => {
+      // The screen behind is inert until the next frame.
+      requestAnimationFrame(() => {
+        if (opener instanceof HTMLElement && document.activeElement === document.body) {
+          opener.focus({ preventScroll: true });
+        }
+      });
+    };
+  }, [opener, view]);
+}
