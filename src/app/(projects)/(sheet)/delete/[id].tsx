@@ -1,0 +1,6 @@
+import { DeleteProjectSheet } from '@/components/projects/DeleteProjectSheet';
+import { RouteProject } from '@/components/projects/RouteProject';
+
+export default function DeleteProjectRoute() {
+  return <RouteProject sheet={DeleteProjectSheet} />;
+}

@@ -1,0 +1,1 @@
+export { NewProjectSheet as default } from '@/components/projects/NewProjectSheet';

@@ -1,0 +1,6 @@
+import { ProjectOptionsSheet } from '@/components/projects/ProjectOptionsSheet';
+import { RouteProject } from '@/components/projects/RouteProject';
+
+export default function ProjectOptionsRoute() {
+  return <RouteProject sheet={ProjectOptionsSheet} />;
+}

@@ -1,0 +1,4 @@
+export { AppRoot as default } from '@/components/shell/AppRoot';
+
+// A link or a reload deep into the app still has the list to go back to.
+export const unstable_settings = { anchor: '(projects)' };

@@ -1,0 +1,1 @@
+export { MotorSheet as default } from '@/components/motors/MotorSheet';

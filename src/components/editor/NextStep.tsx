@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PracticeButton } from '@/components/connection/PracticeButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { movesAnything } from '@/lib/motion/frameSummary';
+import type { Timeline } from '@/lib/motion/timeline';
+import { MAX_FRAMES } from '@/lib/project/model';
+import { useConnected, useConnectionStore } from '@/store/connection';
+import { useMotion, usePlaybackStore } from '@/store/playback';
+import { space, TARGET, useWindowShape } from '@/theme/metrics';
+
+/** Leads from an empty project to Play, and says why a control of the timeline is disabled. */
+export function NextStep({ timeline }: { timeline: Timeline }) {
+  const { t } = useTranslation();
+  const { compact } = useWindowShape();
+  const connected = useConnected();
+  const practice = useConnectionStore((state) => state.practice);
+  const playing = useMotion('timeline');
+  const linkBehind = usePlaybackStore((state) => state.linkBehind);
+
+  function advice(): string | null {
+    if (linkBehind) return t('nextStep.linkBehind');
+    if (playing) return t(practice ? 'nextStep.playingPractice' : 'nextStep.playing');
+    if (timeline.motors.length === 0) return t('nextStep.addMotor');
+    if (timeline.frames.length === 0) return t('nextStep.addFrame');
+    if (timeline.frames.length >= MAX_FRAMES) return t('frame.full', { max: MAX_FRAMES });
+    if (!movesAnything(timeline)) return t('nextStep.changeValue');
+    return connected ? t('nextStep.play') : null;
+  }
+
+  const step = advice();
+  const whyNoPlay = !connected ? 'needsRobot' : timeline.frames.length === 0 && 'needsFrame';
+  const size = compact ? 'small' : 'body';
+  return (
+    <Row wrap style={styles.row}>
+      <View aria-live="polite" style={styles.words}>
+        {step && (
+          <Text size={size} bold={!playing}>
+            {step}
+          </Text>
+        )}
+        {whyNoPlay && (
+          <Text size={size} color="secondary">
+            {t(`nextStep.${whyNoPlay}`)}
+          </Text>
+        )}
+      </View>
+      {!connected && <PracticeButton brief={compact} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, alignContent: 'center', rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { useKeyPress } from '@/components/ui/keyboard';
+import { useSheetOpen } from '@/hooks/useSheetOpen';
+import type { Direction } from '@/lib/project/history';
+import { travel, useEditorStore } from '@/store/editor';
+
+export function UndoButtons() {
+  return (
+    <>
+      <HistoryButton direction="undo" />
+      <HistoryButton direction="redo" />
+    </>
+  );
+}
+
+function HistoryButton({ direction }: { direction: Direction }) {
+  const { t } = useTranslation();
+  const sheetOpen = useSheetOpen();
+  const available = useEditorStore((state) => state.history[direction].length > 0) && !sheetOpen;
+
+  useKeyPress(
+    (event) => available && directionOf(event) === direction,
+    () => travel(direction),
+  );
+
+  return (
+    <Button
+      testID={direction}
+      icon={direction}
+      iconOnly
+      label={t(`editor.${direction}`)}
+      disabled={!available}
+      onPress={() => travel(direction)}
+    />
+  );
+}
+
+function directionOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): Direction | null {
+  if (!ctrlKey && !metaKey) return null;
+  if (key.toLowerCase() === 'z') return shiftKey ? 'redo' : 'undo';
+  return ctrlKey && key.toLowerCase() === 'y' ? 'redo' : null;
+}

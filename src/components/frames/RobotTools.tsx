@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Hint';
+import { Row } from '@/components/ui/Row';
+import { Toggle } from '@/components/ui/Toggle';
+import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
+import { servosOf, type Frame, type Motor } from '@/lib/project/model';
+import { useConnected } from '@/store/connection';
+import { endMotion, player, useMotion } from '@/store/playback';
+import { space } from '@/theme/metrics';
+
+export function TestFrameButton({ onTest }: { onTest: () => void }) {
+  const { t } = useTranslation();
+  const connected = useConnected();
+  const testing = useMotion('testFrame');
+  useEndMotionOnClose('testFrame');
+  return testing ? (
+    <Button icon="stop" label={t('common.stop')} onPress={() => player.stop()} />
+  ) : (
+    <Button icon="play" label={t('frame.test')} disabled={!connected} onPress={onTest} />
+  );
+}
+
+/** The switch shows the player's own state, so whatever stops the robot also switches it off. */
+export function FollowToggle({ motors, frame }: { motors: readonly Motor[]; frame: Frame }) {
+  const { t } = useTranslation();
+  const connected = useConnected();
+  const following = useMotion('follow');
+  useEndMotionOnClose('follow');
+
+  useEffect(() => {
+    if (following) player.follow(motors, frame);
+  }, [following, motors, frame]);
+
+  return (
+    <Row wrap style={styles.follow}>
+      {servosOf(motors).length > 0 && (
+        <Toggle
+          text={t('frame.follow')}
+          value={following}
+          disabled={!connected}
+          onChange={(on) => (on ? player.follow(motors, frame) : endMotion('follow'))}
+        />
+      )}
+      {!connected && (
+        <View style={styles.reason}>
+          <Hint text={t('frame.testNeedsRobot')} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  follow: { flexGrow: 1, flexShrink: 1, columnGap: space.md, rowGap: 0 },
+  reason: { flexGrow: 1, flexBasis: 150, width: 150 },
+});

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AddSlot } from '@/components/ui/AddSlot';
+import { Hint } from '@/components/ui/Hint';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { Timeline } from '@/lib/motion/timeline';
+import { MAX_MOTORS } from '@/lib/project/model';
+import { space, useWindowShape } from '@/theme/metrics';
+import { MotorTile } from './MotorTile';
+import { TILE_GAP, tileSize } from './tileSize';
+
+interface Props {
+  projectId: string;
+  timeline: Timeline;
+  /** Shown at the right of the heading. */
+  tools?: ReactNode;
+}
+
+export function MotorPanel({ projectId, timeline, tools }: Props) {
+  const { t } = useTranslation();
+  const { width, height, gutter, panelScale } = useWindowShape();
+  const [area, setArea] = useState({ width: width - 2 * gutter, height: height / 3 });
+  const { motors } = timeline;
+  const size = tileSize(motors.length + 1, area, panelScale);
+  const full = motors.length >= MAX_MOTORS;
+
+  return (
+    <View style={styles.panel}>
+      <Row>
+        <Text role="heading" bold>
+          {t('motor.heading')}
+        </Text>
+        <Text size="small" color="secondary" tabular numberOfLines={1} style={styles.count}>
+          {motors.length} / {MAX_MOTORS}
+        </Text>
+        {tools}
+      </Row>
+      <ScrollView
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.tiles}
+      >
+        {motors.map((motor) => (
+          <MotorTile
+            key={motor.id}
+            projectId={projectId}
+            timeline={timeline}
+            motor={motor}
+            size={size}
+          />
+        ))}
+        <AddSlot
+          testID="add-motor"
+          label={t('motor.add')}
+          disabled={full}
+          onPress={() =>
+            router.navigate({ pathname: '/project/[projectId]/motor', params: { projectId } })
+          }
+          style={{ width: size.width, height: size.height }}
+        />
+        {full && (
+          <View style={[styles.reason, { width: size.width }]}>
+            <Hint text={t('motor.full', { max: MAX_MOTORS })} />
+          </View>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, gap: space.sm },
+  count: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  reason: { justifyContent: 'center' },
+});

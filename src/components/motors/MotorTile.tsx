@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { valueAt, type Timeline } from '@/lib/motion/timeline';
+import type { Motor } from '@/lib/project/model';
+import { usePlayheadStore } from '@/store/playhead';
+import { useColors } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import { MotorPicture } from './MotorPicture';
+import { PortChip } from './PortChip';
+import type { TileSize } from './tileSize';
+import { useDialTurn } from './useDialTurn';
+import { valueText } from './valueText';
+
+interface Props {
+  projectId: string;
+  timeline: Timeline;
+  motor: Motor;
+  size: TileSize;
+}
+
+export function MotorTile({ projectId, timeline, motor, size }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const turn = useDialTurn(timeline, motor);
+  const type = t(`motor.${motor.type}`);
+  const value = usePlayheadStore(({ readout }) =>
+    Math.round(valueAt(timeline, motor, readout.elapsedMs, readout.looped)),
+  );
+
+  return (
+    <Touch
+      testID="motor-tile"
+      label={[motor.label, type, motor.port, valueText(motor, value)].join(', ')}
+      onPress={() =>
+        router.navigate({
+          pathname: '/project/[projectId]/motor',
+          params: { projectId, motorId: motor.id },
+        })
+      }
+      style={[
+        styles.tile,
+        { width: size.width, height: size.height },
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
+    >
+      <Row style={styles.line}>
+        <PortChip port={motor.port} />
+        <Text size="small" color="secondary" numberOfLines={1} style={styles.type}>
+          {type}
+        </Text>
+        {motor.reversed && <Icon name="reversed" color="secondary" size={16} />}
+      </Row>
+      <View style={styles.picture}>
+        <MotorPicture motor={motor} value={value} height={size.pictureHeight} turn={turn} />
+      </View>
+      <Row style={styles.line}>
+        <Text bold numberOfLines={1} style={styles.label}>
+          {motor.label}
+        </Text>
+        <Text bold tabular color="primaryText">
+          {valueText(motor, value)}
+        </Text>
+      </Row>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: space.sm, borderWidth: 1, borderRadius: radius.md },
+  line: { gap: space.xs },
+  type: { flex: 1, textAlign: 'right' },
+  picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  label: { flex: 1 },
+});

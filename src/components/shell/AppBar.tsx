@@ -1,0 +1,79 @@
+import { router, useSegments } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
+import { UndoButtons } from '@/components/editor/UndoButtons';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { PanelText, Text } from '@/components/ui/Text';
+import { useSheetOpen } from '@/hooks/useSheetOpen';
+import { useEditorStore } from '@/store/editor';
+import { player } from '@/store/playback';
+import { findProject, useProjectsStore } from '@/store/projects';
+import { space, useWindowShape } from '@/theme/metrics';
+
+/** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
+export function AppBar() {
+  const { t } = useTranslation();
+  const { narrow, short, gutter } = useWindowShape();
+  const [screen]: string[] = useSegments();
+  const sheetOpen = useSheetOpen();
+  const projectId = useEditorStore((state) => state.projectId);
+  const projectName = useProjectsStore((state) => findProject(state, projectId)?.name);
+
+  const atHome = screen === undefined || screen === '(projects)';
+  const titles: Partial<Record<string, string>> = {
+    project: projectName,
+    connect: t('connect.title'),
+    settings: t('settings.title'),
+    help: t('settings.about'),
+  };
+
+  return (
+    <PanelText>
+      <Row style={{ paddingHorizontal: gutter, paddingVertical: short ? space.xs : space.sm }}>
+        {!atHome && (
+          <Button
+            icon="back"
+            iconOnly
+            label={t('common.back')}
+            disabled={sheetOpen}
+            onPress={() => router.canGoBack() && router.back()}
+          />
+        )}
+        <Text
+          role="heading"
+          bold
+          size={narrow && !atHome ? 'body' : 'title'}
+          numberOfLines={narrow && !atHome ? 2 : 1}
+          style={styles.title}
+        >
+          {atHome ? t('projects.title') : titles[screen]}
+        </Text>
+        {screen === 'project' && !narrow && <UndoButtons />}
+        {atHome && (
+          <Button
+            icon="settings"
+            iconOnly
+            label={t('settings.title')}
+            disabled={sheetOpen}
+            onPress={() => router.navigate('/settings')}
+          />
+        )}
+        <ConnectionBadge disabled={sheetOpen} />
+        <Button
+          testID="emergency-stop"
+          look="danger"
+          icon="emergency"
+          iconOnly={narrow}
+          label={t('common.emergencyStop')}
+          onPress={() => player.stop()}
+        />
+      </Row>
+    </PanelText>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

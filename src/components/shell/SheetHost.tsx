@@ -1,0 +1,28 @@
+import { Slot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSheetOpen } from '@/hooks/useSheetOpen';
+
+/** Draws a screen with its child route, a sheet, on top. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const covered = useSheetOpen();
+  // `inert` keeps a browser's Tab key out of the screen behind; a phone ignores it.
+  const behind = { 'aria-hidden': covered, inert: covered };
+  return (
+    <View style={styles.fill}>
+      <View {...behind} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      <Slot />
+    </View>
+  );
+}
+
+/** The child route of a screen with no sheet open. */
+export function NoSheet() {
+  return null;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

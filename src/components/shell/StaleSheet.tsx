@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { useGoBack } from '@/components/ui/useGoBack';
+
+/** Stands in for a sheet whose subject is gone, as after a browser's Forward, and closes itself. */
+export function StaleSheet() {
+  const close = useGoBack();
+  useEffect(() => close(), [close]);
+  return null;
+}

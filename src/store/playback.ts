@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { systemClock } from '@/lib/clock';
+import { createPlayer, type MotionKind, type PlayerState } from '@/lib/playback/player';
+import { connection } from './connection';
+import { useSettingsStore } from './settings';
+
+export const usePlaybackStore = create<PlayerState>(() => ({ motion: null, linkBehind: false }));
+
+export const player = createPlayer({
+  clock: systemClock,
+  channel: () => connection.channel(),
+  stepMs: () => useSettingsStore.getState().smoothingMs,
+  onChange: (state) => usePlaybackStore.setState(state),
+});
+
+export function useMotion(kind: MotionKind): boolean {
+  return usePlaybackStore((state) => state.motion === kind);
+}
+
+/** Stops the robot if its motion is of this kind, and leaves any other running. */
+export function endMotion(kind: MotionKind) {
+  if (usePlaybackStore.getState().motion === kind) player.interrupt();
+}
