@@ -11,7 +11,9 @@ const LINES_PER_WRITE = 2;
 const OUTWARD_SHARE = 0.65;
 /** A round is the time that the link needs to serve every servo once. */
 const LONGEST_HOLD_ROUNDS = 1.5;
-const STARVING_ROUNDS = 3;
+/** How long a servo may be passed over, and one that only waits for its exact target. */
+const PATIENCE_ROUNDS = 5;
+const RESTING_PATIENCE_ROUNDS = 2;
 /** How long after the end the last line may arrive. */
 const END_GRACE_MS = 350;
 
@@ -44,26 +46,42 @@ export function rankSamples(
   const roundMs = writesFor(score.servos.length) * link.writeMs;
   const closing = isTimeToClose(score, sent, arrivalMs, link);
 
-  return expectedHolds(score, arrivalMs, roundMs, link)
-    .flatMap(({ servo, holdMs }) => {
-      const value = score.sampleNear(servo, closing ? Infinity : arrivalMs + holdMs / 2);
+  return outlooks(score, arrivalMs, roundMs, link)
+    .flatMap(({ servo, holdMs, resting }) => {
+      const { value, meanAngle } = sampleForHold(
+        score,
+        servo,
+        closing ? Infinity : arrivalMs,
+        holdMs,
+      );
       const last = sent.get(servo.port);
       if (last?.value === value) return [];
-      // A servo that this motion has not yet served could be anywhere, so it counts as starving.
-      const overdueMs = last
-        ? Math.max(0, nowMs - last.atMs - STARVING_ROUNDS * roundMs)
-        : nowMs + 1;
-      const gain = (value - (last?.value ?? value)) ** 2 * holdMs;
-      return [{ port: servo.port, value, overdueMs, gain }];
+      const patienceMs = (resting ? RESTING_PATIENCE_ROUNDS : PATIENCE_ROUNDS) * roundMs;
+      // A servo that this motion has not yet served could be anywhere, so it counts as overdue.
+      const overdueMs = last ? Math.max(0, nowMs - last.atMs - patienceMs) : nowMs + 1;
+      const heldAngle = last?.value ?? score.sampleNear(servo, score.startMs);
+      return [{ port: servo.port, value, overdueMs, gain: (meanAngle - heldAngle) ** 2 * holdMs }];
     })
     .sort((a, b) => b.overdueMs - a.overdueMs || b.gain - a.gain);
 }
 
+/** The sample nearest to the hold's mean angle: the middle one, unless the servo turns round. */
+function sampleForHold(score: Score, servo: Motor, fromMs: number, holdMs: number) {
+  const samples = [3 / 6, 1 / 6, 5 / 6].map((share) =>
+    score.sampleNear(servo, fromMs + share * holdMs),
+  );
+  const meanAngle = samples.reduce((sum, each) => sum + each) / samples.length;
+  const distance = (angle: number) => Math.abs(angle - meanAngle);
+  const value = samples.reduce((best, each) => (distance(each) < distance(best) ? each : best));
+  return { value, meanAngle };
+}
+
 /**
+ * How long each servo can expect to hold its next value.
  * A ramp held for h at speed v has a squared error that grows as (v h)². With a fixed number of
  * lines, the sum of those is least when each servo's share of the lines follows v^(2/3).
  */
-function expectedHolds(score: Score, arrivalMs: number, roundMs: number, { writeMs }: LinkSpeed) {
+function outlooks(score: Score, arrivalMs: number, roundMs: number, { writeMs }: LinkSpeed) {
   const spanMs = Math.max(roundMs, 2 * score.stepMs);
   const demands = score.servos.map((servo) => ({
     servo,
@@ -72,7 +90,11 @@ function expectedHolds(score: Score, arrivalMs: number, roundMs: number, { write
   const total = demands.reduce((sum, { demand }) => sum + demand, 0);
   return demands.map(({ servo, demand }) => {
     const holdMs = demand > 0 ? (total / demand / LINES_PER_WRITE) * writeMs : Infinity;
-    return { servo, holdMs: clamp(holdMs, writeMs, LONGEST_HOLD_ROUNDS * roundMs) };
+    return {
+      servo,
+      resting: demand === 0,
+      holdMs: clamp(holdMs, writeMs, LONGEST_HOLD_ROUNDS * roundMs),
+    };
   });
 }
 

@@ -32,7 +32,7 @@ export function createLinkMeter(clock: Clock): LinkMeter {
   return {
     speed() {
       // The slowest is left out, since one stall says nothing about the next write.
-      const usual = ascending(writes).slice(0, -1);
+      const usual = ascending(writes).slice(0, writes.length > 2 ? -1 : undefined);
       return {
         writeMs: usual.reduce((sum, each) => sum + each / usual.length, 0),
         slowWriteMs: usual.at(-1) ?? 0,
