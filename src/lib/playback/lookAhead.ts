@@ -44,16 +44,11 @@ export function rankSamples(
 ): Candidate[] {
   const arrivalMs = nowMs + link.roundTripMs * OUTWARD_SHARE;
   const roundMs = writesFor(score.servos.length) * link.writeMs;
-  const closing = isTimeToClose(score, sent, arrivalMs, link);
+  const holdFromMs = isTimeToClose(score, sent, arrivalMs, link) ? score.endMs() : arrivalMs;
 
   return outlooks(score, arrivalMs, roundMs, link)
     .flatMap(({ servo, holdMs, resting }) => {
-      const { value, meanAngle } = sampleForHold(
-        score,
-        servo,
-        closing ? Infinity : arrivalMs,
-        holdMs,
-      );
+      const { value, meanAngle } = sampleForHold(score, servo, holdFromMs, holdMs);
       const last = sent.get(servo.port);
       if (last?.value === value) return [];
       const patienceMs = (resting ? RESTING_PATIENCE_ROUNDS : PATIENCE_ROUNDS) * roundMs;
@@ -67,7 +62,7 @@ export function rankSamples(
 
 /** The sample nearest to the hold's mean angle: the middle one, unless the servo turns round. */
 function sampleForHold(score: Score, servo: Motor, fromMs: number, holdMs: number) {
-  const samples = [3 / 6, 1 / 6, 5 / 6].map((share) =>
+  const samples = [1 / 2, 1 / 6, 5 / 6].map((share) =>
     score.sampleNear(servo, fromMs + share * holdMs),
   );
   const meanAngle = samples.reduce((sum, each) => sum + each) / samples.length;

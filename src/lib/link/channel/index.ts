@@ -89,13 +89,18 @@ export function createChannel(
     const reply = parseReply(line);
     if (closed || onlyGreeted || !reply || reply.type === 'handshake') return;
     silence.reset();
-    if (reply.type === 'error') onEvent({ type: 'refused', code: reply.code });
     outbox.answered(reply.type === 'ok');
+    if (reply.type === 'error') onEvent({ type: 'refused', code: reply.code });
   });
 
   function motionLines(commands: readonly MotorCommand[]): Outgoing[] {
     if (commands.length > 0) silence.sent(commands);
-    return commands.map((command) => ({ command, onAccepted: () => motors.confirmed(command) }));
+    return commands.map((command) => {
+      const line = { command, onAccepted: () => motors.confirmed(command) };
+      // A garbled zero would leave its motor running, so it gets a second chance.
+      const onRefused = () => outbox.send(motors.isAwaitedZero(command) ? [line] : []);
+      return { ...line, onRefused };
+    });
   }
 
   function sendMotion(commands: readonly MotorCommand[]) {

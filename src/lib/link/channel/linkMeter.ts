@@ -32,7 +32,7 @@ export function createLinkMeter(clock: Clock): LinkMeter {
   return {
     speed() {
       // The slowest is left out, since one stall says nothing about the next write.
-      const usual = ascending(writes).slice(0, writes.length > 2 ? -1 : undefined);
+      const usual = ascending(writes).slice(0, Math.max(1, writes.length - 1));
       return {
         writeMs: usual.reduce((sum, each) => sum + each / usual.length, 0),
         slowWriteMs: usual.at(-1) ?? 0,

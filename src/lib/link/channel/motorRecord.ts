@@ -6,6 +6,8 @@ export interface MotorRecord {
   /** A zero for each DC motor that was given a speed and is not known to have stopped since. */
   zeros(): MotorCommand[];
   sent(command: MotorCommand): void;
+  /** Whether this is the zero on which a turning motor's stop depends. */
+  isAwaitedZero(command: MotorCommand): boolean;
   confirmed(command: MotorCommand): void;
 }
 
@@ -13,6 +15,9 @@ export interface MotorRecord {
 export function createMotorRecord(): MotorRecord {
   const values = new Map<Port, number>();
   const turning = new Set<Port>();
+  const isAwaitedZero = ({ port, value }: MotorCommand) =>
+    value === 0 && values.get(port) === 0 && turning.has(port);
+
   return {
     lastSent: (port) => values.get(port),
     zeros: () => [...turning].map((port) => ({ port, value: 0 })),
@@ -20,8 +25,9 @@ export function createMotorRecord(): MotorRecord {
       values.set(port, value);
       if (isDcPort(port) && value !== 0) turning.add(port);
     },
-    confirmed({ port, value }) {
-      if (value === 0 && values.get(port) === 0) turning.delete(port);
+    isAwaitedZero,
+    confirmed(command) {
+      if (isAwaitedZero(command)) turning.delete(command.port);
     },
   };
 }

@@ -81,6 +81,7 @@ export function createOutbox({ clock, write, pull, onWrite, onBroken }: OutboxOp
       if (writtenAt !== undefined) meter.answered(writtenAt);
       const line = replies.match();
       if (accepted) line?.onAccepted?.();
+      else line?.onRefused?.();
       flush();
     },
     speed: meter.speed,

@@ -8,6 +8,7 @@ export interface Outgoing {
   readonly command: Command;
   readonly onWritten?: () => void;
   readonly onAccepted?: () => void;
+  readonly onRefused?: () => void;
 }
 
 export interface ReplyQueue {

@@ -1,0 +1,165 @@
+import { describe, expect, it } from 'vitest';
+import { PORTS } from '@/lib/kit';
+import { timelineOf } from '@/lib/motion/timeline';
+import { LINKS } from '../../../bench/link/linkModel';
+import { seededRandom } from '../../../bench/link/random';
+import { trackingError } from '../../../bench/link/trackingError';
+import { projectFor, WORKLOADS } from '../../../bench/link/workloads';
+import { playbackRig, timeline } from '../../../tests/support/playbackRig';
+import { motor } from '../../../tests/support/projects';
+
+const twelve = [...PORTS.servo, ...PORTS.dc].map((port) => motor(port));
+const each = (ports, value) => Object.fromEntries(ports.map((port) => [port, value]));
+const pose = (angle, speed, overrides) => ({
+  ...each(PORTS.servo, angle),
+  ...each(PORTS.dc, speed),
+  ...overrides,
+});
+const full = timelineOf(projectFor(WORKLOADS.full, 1));
+const kinds = (rig) =>
+  rig
+    .lines()
+    .map((line) => line[0])
+    .join('');
+
+describe('on a link that cannot keep up', () => {
+  it('drops repeats first, so a lone moving servo loses nothing', async () => {
+    const rig = playbackRig({ link: LINKS.typical });
+    await rig.playToEnd(timeline(twelve, [[1000], [1000, { S8: 180 }]]));
+    expect(rig.values('S8').filter((angle) => angle > 90)).toEqual([
+      99, 108, 117, 126, 135, 144, 153, 162, 171, 180,
+    ]);
+    expect(rig.values('S7')).toEqual([90]);
+  });
+
+  it('gives a DC zero the next write while servos fill the link', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    rig.player.play(
+      timeline(twelve, [
+        [1000, pose(0, 60)],
+        [1000, pose(180, 60, { M3: 0 })],
+      ]),
+      { loop: false },
+    );
+    await rig.clock.advance(1000);
+    const written = rig.lines().length;
+    await rig.clock.advance(500);
+    expect(rig.lines()[written]).toBe('D,M3,0');
+  });
+
+  it('keeps the DC changes of a frame together, and the zeros before the last samples', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 50 });
+    await rig.playToEnd(
+      timeline(twelve, [
+        [1000, pose(0, 60)],
+        [1000, pose(180, -100)],
+      ]),
+    );
+    expect(kinds(rig)).toMatch(/^DDDDS+DDDDS+DDDDS{0,2}$/);
+  });
+
+  it('serves every servo even when DC changes alone would fill the link', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 50 });
+    const frames = Array.from({ length: 80 }, (_, at) => [100, pose(2 * at, at + 1)]);
+    rig.player.play(timeline(twelve, frames), { loop: false });
+    await rig.clock.advance(7000);
+    for (const port of PORTS.servo) expect(rig.values(port).length).toBeGreaterThanOrEqual(3);
+    expect(kinds(rig)).toMatch(/^((DDDD)+S+)+D*$/);
+  });
+
+  it('serves a slow servo among fast ones, and gives it its exact target at rest', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 50 });
+    const frames = [93, 96, 99, 100, 100, 100, 100].map((S8, at) => [
+      1000,
+      pose(at % 2 ? 0 : 180, 0, { S8 }),
+    ]);
+    rig.player.play(timeline(twelve, frames), { loop: false });
+    await rig.clock.advance(5000);
+    expect(rig.values('S8').length).toBeGreaterThanOrEqual(3);
+    expect(rig.values('S8').at(-1)).toBe(100);
+  });
+
+  it('puts STOP ahead of everything not yet written', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    rig.player.play(full, { loop: true });
+    await rig.clock.advance(2345);
+    const written = rig.lines().length;
+    rig.player.stop();
+    await rig.clock.advance(5000);
+    expect(rig.lines().slice(written)).toEqual(['STOP', ...PORTS.dc.map((port) => `D,${port},0`)]);
+    expect(rig.events).toEqual([{ type: 'stopped', delivered: true }]);
+  });
+
+  it.each([
+    ['writes stall for 500 ms', (random) => ({ stallMs: () => (random() < 0.03 ? 500 : 0) })],
+    ['replies are lost', (random) => ({ replyTo: () => (random() < 0.2 ? null : 'OK') })],
+  ])('builds up no lag while %s', async (_, troubleFrom) => {
+    const trouble = troubleFrom(seededRandom(7));
+    const troubledMs = 5 * full.totalMs;
+    const troubled = () => rig.clock.now() < troubledMs - 1000;
+    const rig = playbackRig({
+      link: LINKS.unacknowledged,
+      stepMs: 50,
+      stallMs: () => (troubled() && trouble.stallMs?.()) || 0,
+      replyTo: () => (troubled() && trouble.replyTo ? trouble.replyTo() : 'OK'),
+    });
+    // Ending at home makes every pass the same as the first.
+    const loop = timelineOf({
+      ...full,
+      frames: full.frames.with(-1, { ...full.frames.at(-1), values: {} }),
+    });
+    const calm = playbackRig({ link: LINKS.unacknowledged, stepMs: 50 });
+    await calm.playToEnd(loop);
+    rig.player.play(loop, { loop: true });
+    await rig.clock.advance(troubledMs + loop.totalMs);
+
+    const calmError = trackingError(loop, calm.link.arrivals, 0);
+    expect(trackingError(loop, rig.link.arrivals, troubledMs)).toBeLessThan(1.5 * calmError);
+    expect(rig.link.peakBacklogBytes()).toBeLessThanOrEqual(63);
+    expect(rig.events).toEqual([]);
+  });
+});
+
+describe('the note that the link is the limit', () => {
+  const notes = (rig) => rig.states.map(({ linkBehind }) => linkBehind);
+
+  it('comes once and goes at the end', async () => {
+    const rig = playbackRig({ link: LINKS.typical, stepMs: 50 });
+    await rig.playToEnd(timelineOf(projectFor(WORKLOADS.gripper, 3)));
+    expect(notes(rig)).toEqual([false, true, false]);
+  });
+
+  it('does not come for one stalled write, after which every sample is sent again', async () => {
+    const stalls = [0, 0, 0, 500];
+    const rig = playbackRig({ link: LINKS.fast, stallMs: () => stalls.shift() ?? 0 });
+    await rig.playToEnd(
+      timeline(
+        [motor('S1')],
+        [
+          [2000, { S1: 0 }],
+          [500, { S1: 0 }],
+        ],
+      ),
+    );
+    expect(rig.values('S1').slice(-8)).toEqual([9, 5, 0, 0, 0, 0, 0, 0]);
+    expect(notes(rig)).toEqual([false, false]);
+  });
+
+  it('goes during play once the link has room again', async () => {
+    const stallMs = () => (rig.clock.now() < 2000 ? 150 : 0);
+    const rig = playbackRig({ link: LINKS.fast, stallMs });
+    rig.player.play(
+      timeline(
+        [motor('S1')],
+        [
+          [1000, { S1: 0 }],
+          [1000, { S1: 180 }],
+        ],
+      ),
+      { loop: true },
+    );
+    await rig.clock.advance(8000);
+    expect(notes(rig)).toEqual([false, true, false]);
+    expect(rig.states.at(-1).motion).toBe('timeline');
+  });
+});

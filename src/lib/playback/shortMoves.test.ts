@@ -1,0 +1,115 @@
+import { describe, expect, it } from 'vitest';
+import { PORTS } from '@/lib/kit';
+import { LINKS } from '../../../bench/link/linkModel';
+import { playbackRig, timeline } from '../../../tests/support/playbackRig';
+import { motor } from '../../../tests/support/projects';
+
+const lopsided = motor('S1', { minAngle: 20, maxAngle: 100, reversed: true });
+
+describe('Test frame', () => {
+  it('sends angles once, held speeds for the duration, then zeros', async () => {
+    const rig = playbackRig();
+    const frames = [
+      [100, { M1: 60 }],
+      [700, { S1: 30, M1: 'hold' }],
+    ];
+    rig.player.testFrame(timeline([motor('S1'), motor('M1')], frames), 1);
+    await rig.clock.advance(2000);
+    expect(rig.link.arrivals).toEqual([
+      { line: 'S,S1,30', atMs: 0 },
+      { line: 'D,M1,60', atMs: 0 },
+      { line: 'D,M1,0', atMs: 700 },
+    ]);
+    expect(rig.states.map(({ motion }) => motion)).toEqual(['testFrame', null]);
+  });
+
+  it('ends a reversed servo with lopsided limits where Play does', async () => {
+    const pastTheLimit = timeline([lopsided], [[300, { S1: 150 }]]);
+    const [played, tested] = [playbackRig(), playbackRig()];
+    await played.playToEnd(pastTheLimit);
+    tested.player.testFrame(pastTheLimit, 0);
+    expect([played.values('S1').at(-1), ...tested.values('S1')]).toEqual([80, 80]);
+  });
+
+  it('reaches each of eight servos once on a slow link', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    rig.player.testFrame(
+      timeline(
+        PORTS.servo.map((port) => motor(port)),
+        [[100]],
+      ),
+      0,
+    );
+    await rig.clock.advance(2000);
+    expect(rig.lines()).toEqual(PORTS.servo.map((port) => `S,${port},90`));
+  });
+});
+
+describe('Go to start', () => {
+  it('glides from where each servo was last sent, and sends an unknown one home once', async () => {
+    const rig = playbackRig();
+    await rig.playToEnd(timeline([lopsided], [[100, { S1: 40 }]]));
+    rig.player.goToStart([lopsided, motor('S2', { homeAngle: 10 }), motor('M1')]);
+    await rig.clock.advance(2000);
+    expect(rig.values('S1')).toEqual([140, 135, 130, 125, 120, 115, 110, 105, 100, 95, 90]);
+    expect(rig.values('S2')).toEqual([10]);
+    expect(rig.values('M1')).toEqual([]);
+  });
+
+  it('stays within limits that were narrowed since', async () => {
+    const rig = playbackRig();
+    await rig.playToEnd(timeline([motor('S1')], [[100, { S1: 180 }]]));
+    rig.player.goToStart([motor('S1', { maxAngle: 120 })]);
+    await rig.clock.advance(2000);
+    expect(rig.values('S1').slice(1)).toEqual([120, 120, 120, 120, 120, 120, 117, 108, 99, 90]);
+  });
+});
+
+describe('trying a motor', () => {
+  it.each([
+    [{}, [95, 100, 105, 110, 105, 100, 95, 90]],
+    [{ reversed: true }, [85, 80, 75, 70, 75, 80, 85, 90]],
+    [{ maxAngle: 90 }, [85, 80, 75, 70, 75, 80, 85, 90]],
+    [{ minAngle: 88, maxAngle: 94 }, [91, 92, 93, 94, 93, 92, 91, 90]],
+  ])('moves a servo %j a little and back', async (setup, expected) => {
+    const rig = playbackRig();
+    rig.player.tryMotor(motor('S1', setup));
+    await rig.clock.advance(2000);
+    expect(rig.values('S1')).toEqual(expected);
+  });
+
+  it('runs a DC motor forward, and ends at 0', async () => {
+    const rig = playbackRig();
+    rig.player.tryMotor(motor('M1', { reversed: true }));
+    await rig.clock.advance(2000);
+    expect(rig.lines()).toEqual(['D,M1,-50', 'D,M1,0']);
+  });
+});
+
+describe('following sliders', () => {
+  const motors = [lopsided, motor('S2'), motor('M1')];
+
+  async function drag(rig) {
+    for (let angle = 20; angle <= 100; angle++) {
+      rig.player.follow(motors, timeline(motors, [[100, { S1: angle, M1: 60 }]]).frames[0]);
+      await rig.clock.advance(5);
+    }
+    await rig.clock.advance(2000);
+  }
+
+  it('sends the newest angle once a step, and only of servos that moved', async () => {
+    const rig = playbackRig();
+    await drag(rig);
+    expect(rig.values('S1')).toEqual([160, 141, 121, 101, 81, 80]);
+    expect(rig.values('S2')).toEqual([90]);
+    expect(rig.values('M1')).toEqual([]);
+    expect(rig.states.map(({ motion }) => motion)).toEqual(['follow', null]);
+  });
+
+  it('builds no queue on a slow link', async () => {
+    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    await drag(rig);
+    expect(rig.values('S1').length).toBeLessThan(8);
+    expect(rig.values('S1').at(-1)).toBe(80);
+  });
+});
