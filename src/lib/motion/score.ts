@@ -53,6 +53,8 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
   const dcMotors = timeline.motors.filter((motor) => motor.type === 'dc');
   const startMs = startOf(timeline, fromFrame);
   let endMs = totalMs;
+  /** Kept for the length of a frame, since resolving hold walks back through the frames. */
+  let latest: { fromMs: number; speeds: MotorCommand[] } | undefined;
 
   function positionAt(timeMs: number): Position {
     const boundedMs = Math.min(timeMs, endMs);
@@ -85,7 +87,7 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     return commandFor(servo, valueAt(timeline, servo, elapsedMs, looped));
   }
 
-  function speedsAt(timeMs: number, motors = dcMotors): MotorCommand[] {
+  function speedsOf(motors: readonly Motor[], timeMs: number): MotorCommand[] {
     if (timeMs >= endMs) return motors.map((motor) => commandFor(motor, 0));
     const { index, looped } = frameFrom(timeMs);
     return motors.map((motor) => commandFor(motor, valueAfter(timeline, motor, index, looped)));
@@ -112,14 +114,18 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     stepAfter: (timeMs) => (timeMs < endMs ? stepsAround(timeMs).after : Infinity),
     linesAt: (timeMs) => [
       ...(timeMs === startMs ? placedOnce : sampled).map((servo) => sampleAt(servo, timeMs)),
-      ...speedsAt(timeMs, dcMotorsSetAt(timeMs)),
+      ...speedsOf(dcMotorsSetAt(timeMs), timeMs),
     ],
     sampleNear(servo, timeMs) {
       const boundedMs = clamp(timeMs, firstSampleMs, endMs);
       const { before, after } = stepsAround(boundedMs);
       return sampleAt(servo, boundedMs - before < after - boundedMs ? before : after).value;
     },
-    speedsAt,
+    speedsAt(timeMs) {
+      const fromMs = timeMs < endMs ? frameFrom(timeMs).fromMs : endMs;
+      if (latest?.fromMs !== fromMs) latest = { fromMs, speeds: speedsOf(dcMotors, timeMs) };
+      return [...latest.speeds];
+    },
     positionAt,
   };
 }
