@@ -1,3 +1,4 @@
+import { PORTS } from '@/lib/kit';
 import { DEFAULT_ANGLES } from '@/lib/project/model';
 import { createProject } from '@/lib/project/projectEdits';
 
@@ -22,4 +23,16 @@ export function project(motors, frames = [], overrides = {}) {
     })),
     ...overrides,
   };
+}
+
+/** All twelve motors, each changing in every frame. Frames carry their number as a note. */
+export function largeProject(frameCount, overrides = {}) {
+  const motors = [...PORTS.servo, ...PORTS.dc].map((port) => motor(port));
+  const targetOf = (each, seed) => (each.type === 'servo' ? 10 + (seed % 161) : (seed % 201) - 100);
+  const frames = Array.from({ length: frameCount }, (_, index) => [
+    500 + 50 * ((index * 7) % 21),
+    Object.fromEntries(motors.map((m, at) => [m.id, targetOf(m, (index + 3) * (at + 5) * 37)])),
+  ]);
+  const large = project(motors, frames, overrides);
+  return { ...large, frames: large.frames.map((frame, at) => ({ ...frame, note: `n${at + 1}` })) };
 }
