@@ -60,7 +60,7 @@ describe('a project that cannot be opened', () => {
   });
 });
 
-it('opens a damaged project from its spare, and sets the file aside at the next save', async () => {
+it('opens a damaged project from its spare, and sets the damaged file aside', async () => {
   const illegal = textOf(version('later'), 2).replace('"angle":120', '"angle":999');
   disk.reset({ [MAIN]: illegal, [BAK]: good });
   const { storage, names, unopened } = await launchStorage();

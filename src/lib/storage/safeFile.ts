@@ -7,6 +7,8 @@ export interface SafeFile<Value> {
   /** Judges files that have already been read. Changes nothing on disk. */
   openFrom(contents: ReadonlyMap<string, FileContent | undefined>): Survey<Value>;
   open(): Promise<Survey<Value>>;
+  /** After opening, puts right what a kill left, so that the next save need not. */
+  recover(): Promise<void>;
   /** Leaves files of a newer format alone. One save or removal at a time. */
   save(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -63,6 +65,10 @@ export function createSafeFile<Value>(
       judge({ main: contents.get(main), tmp: contents.get(tmp), bak: contents.get(bak) }),
 
     open: async () => judge(await readCopies()),
+
+    async recover() {
+      tidy ??= await tidyUp();
+    },
 
     async save(value) {
       const before = tidy ?? (await tidyUp());

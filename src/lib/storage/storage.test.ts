@@ -59,7 +59,8 @@ describe('saving', () => {
   });
 
   it('has begun every write by the time flush returns, with no timer', async () => {
-    disk.reset({ [MAIN]: textOf(version('old'), 1) });
+    // As a page that closed in the middle of a save leaves it.
+    disk.reset({ [MAIN]: textOf(version('older'), 1), [TMP]: textOf(version('old'), 2) });
     const { storage, clock } = await launchStorage();
     storage.saveProject(version('edited'));
     storage.saveProject(version('new', { id: 'project-2' }));

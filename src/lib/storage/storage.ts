@@ -1,6 +1,5 @@
 import type { Project } from '@/lib/project/model';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
-import type { Survey } from './copies';
 import type { FileStore } from './fileStore';
 import { settingsCodec, type FileProblem } from './format';
 import { projectCodec } from './projectCodec';
@@ -63,16 +62,24 @@ export function createStorage(options: WriteQueueOptions & { files: FileStore })
     return file;
   }
 
+  async function loadSettings(): Promise<Settings> {
+    const { newest, problem } = await settingsFile.open();
+    if (!problem) await settingsFile.recover().catch(onError);
+    return newest?.value ?? DEFAULT_SETTINGS;
+  }
+
   async function loadProjects(): Promise<LoadedProjects> {
     const contents = await files.readFolder(PROJECTS_FOLDER);
     const ids = [...contents.keys()].flatMap((path) => PROJECT_COPY.exec(path)?.[1] ?? []);
     const loaded: LoadedProjects = { projects: [], unopened: [] };
     for (const id of new Set(ids)) {
       const { newest, problem } = fileOf(id).openFrom(contents);
-      if (problem) loaded.unopened.push({ id, reason: problem });
-      else if (newest) loaded.projects.push(newest.value);
-      // All that is left of a first save that never finished.
-      else await files.remove([`${pathOf(id)}.tmp`]).catch(onError);
+      if (problem) {
+        loaded.unopened.push({ id, reason: problem });
+        continue;
+      }
+      if (newest) loaded.projects.push(newest.value);
+      await fileOf(id).recover().catch(onError);
     }
     knowsEveryProject = true;
     return loaded;
@@ -81,10 +88,10 @@ export function createStorage(options: WriteQueueOptions & { files: FileStore })
   return {
     async load() {
       const [settings, projects] = await Promise.all([
-        settingsFile.open().catch(reportAndUse<Survey<Settings>>({})),
+        loadSettings().catch(reportAndUse(DEFAULT_SETTINGS)),
         loadProjects().catch(reportAndUse({ projects: [], unopened: [] })),
       ]);
-      return { settings: settings.newest?.value ?? DEFAULT_SETTINGS, ...projects };
+      return { settings, ...projects };
     },
 
     saveProject(project) {
