@@ -275,11 +275,12 @@ export const en = {
   },
 } as const;
 
-type Translated<Strings> = {
-  readonly [
-    Key in keyof Strings as Key extends `${string}_one` ? never : Key
-  ]: Strings[Key] extends string ? string : Translated<Strings[Key]>;
+type Reworded<Strings> = {
+  readonly [Key in keyof Strings]: Strings[Key] extends string ? string : Reworded<Strings[Key]>;
 };
 
-/** Every key of `en` but the singulars, which Chinese does not have. */
-export type ChineseStrings = Translated<typeof en>;
+/**
+ * Every key of `en`. Chinese has no singular and still needs the `_one` keys: Hermes lacks
+ * Intl.PluralRules, and without it i18next counts in the English way.
+ */
+export type Translation = Reworded<typeof en>;

@@ -1,7 +1,7 @@
-import type { ChineseStrings } from './en';
+import type { Translation } from './en';
 
 /** Model-translated, in the classroom vocabulary of mainland China. */
-export const zhHans: ChineseStrings = {
+export const zhHans: Translation = {
   common: {
     appName: '机器人电机编程',
     back: '返回',
@@ -39,7 +39,9 @@ export const zhHans: ChineseStrings = {
     name: '项目名称',
     emptyTitle: '还没有项目',
     emptyText: '新建一个项目，添加电机，让你的机器人动起来吧。',
+    motors_one: '{{count}} 个电机',
     motors_other: '{{count}} 个电机',
+    frames_one: '{{count}} 帧',
     frames_other: '{{count}} 帧',
     edited: '修改于 {{when}}',
     menu: '“{{name}}”的更多操作',
@@ -53,6 +55,7 @@ export const zhHans: ChineseStrings = {
     backToList: '返回项目列表',
   },
   unopened: {
+    title_one: '有 {{count}} 个项目打不开',
     title_other: '有 {{count}} 个项目打不开',
     unreadable: '文件损坏了。文件还保留着，请告诉老师。',
     oversized: '文件大于 5 MB。文件还保留着，请告诉老师。',
@@ -102,6 +105,7 @@ export const zhHans: ChineseStrings = {
     homeHint: '时间轴从初始角度开始。',
     badLimits: '最小角度要比最大角度小。',
     homeMoved: '初始角度不能超出范围，已调整为 {{angle}}°。',
+    clampedFrames_one: '新的范围会改变 {{count}} 帧里的角度。',
     clampedFrames_other: '新的范围会改变 {{count}} 帧里的角度。',
     try: '试一试电机',
     tryNeedsRobot: '连接机器人后可以试一试这个电机。',

@@ -1,7 +1,7 @@
-import type { ChineseStrings } from './en';
+import type { Translation } from './en';
 
 /** Model-translated, in the classroom vocabulary of Taiwan and Hong Kong. */
-export const zhHant: ChineseStrings = {
+export const zhHant: Translation = {
   common: {
     appName: '機器人馬達程式設計',
     back: '返回',
@@ -39,7 +39,9 @@ export const zhHant: ChineseStrings = {
     name: '專案名稱',
     emptyTitle: '還沒有專案',
     emptyText: '建立專案、加入馬達，教你的機器人動起來。',
+    motors_one: '{{count}} 顆馬達',
     motors_other: '{{count}} 顆馬達',
+    frames_one: '{{count}} 個影格',
     frames_other: '{{count}} 個影格',
     edited: '上次編輯：{{when}}',
     menu: '「{{name}}」的選項',
@@ -53,6 +55,7 @@ export const zhHant: ChineseStrings = {
     backToList: '回到專案清單',
   },
   unopened: {
+    title_one: '有 {{count}} 個專案無法開啟',
     title_other: '有 {{count}} 個專案無法開啟',
     unreadable: '檔案已損毀。檔案仍然保留著，請告訴老師。',
     oversized: '檔案超過 5 MB。檔案仍然保留著，請告訴老師。',
@@ -102,6 +105,7 @@ export const zhHant: ChineseStrings = {
     homeHint: '時間軸會從起始角度開始。',
     badLimits: '最小角度必須小於最大角度。',
     homeMoved: '起始角度必須在範圍內，所以改成 {{angle}}°。',
+    clampedFrames_one: '這個範圍會改到 {{count}} 個影格裡的角度。',
     clampedFrames_other: '這個範圍會改到 {{count}} 個影格裡的角度。',
     try: '試轉這顆馬達',
     tryNeedsRobot: '連上機器人就能試轉這顆馬達。',

@@ -1,0 +1,63 @@
+import { describe, expect, test } from 'vitest';
+import { i18n } from '.';
+import { en } from './en';
+import { formatDateTime } from './format';
+import { systemLanguage } from './languages';
+import { zhHans } from './zh-Hans';
+import { zhHant } from './zh-Hant';
+
+function flatten(strings, prefix = '') {
+  return Object.entries(strings).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+function placeholdersByKey(strings) {
+  return Object.fromEntries(
+    flatten(strings).map(([key, text]) => [key, (text.match(/{{\w+}}/g) ?? []).sort()]),
+  );
+}
+
+describe.each([
+  ['zh-Hant', zhHant],
+  ['zh-Hans', zhHans],
+])('%s', (language, strings) => {
+  test('has every key, with the same placeholders', () => {
+    expect(placeholdersByKey(strings)).toEqual(placeholdersByKey(en));
+  });
+
+  test('leaves no words in English', () => {
+    const untranslated = flatten(strings).filter(
+      ([, text]) => /[a-z]/i.test(text.replace(/{{\w+}}/g, '')) && !/\p{Script=Han}/u.test(text),
+    );
+    expect(untranslated).toEqual([]);
+  });
+
+  test('counts and dates are Chinese too', () => {
+    expect(i18n.t('projects.frames', { count: 1, lng: language })).toMatch(/^1 (個影格|帧)$/);
+    expect(formatDateTime('2027-06-15T12:00:00Z', language)).toContain('2027年6月');
+  });
+});
+
+test.each(['<b>&"\'</b>', '$t(common.save)', '{{seconds}}', '$& $1', 'common.save'])(
+  'the name %s is shown as typed',
+  (label) => {
+    expect(i18n.t('frame.rush', { label, seconds: '0.10' })).toBe(
+      `${label} may not turn this far in 0.10 s.`,
+    );
+  },
+);
+
+test.each([
+  [['en-GB'], 'en'],
+  [['fr-FR'], 'en'],
+  [['fr-FR', 'zh-TW', 'en-US'], 'zh-Hant'],
+  [['zh-HK'], 'zh-Hant'],
+  [['zh-MO'], 'zh-Hant'],
+  [['zh-Hans-HK'], 'zh-Hans'],
+  [['zh-Hant-CN'], 'zh-Hant'],
+  [['zh-SG'], 'zh-Hans'],
+  [['zh'], 'zh-Hans'],
+])('a device set to %j gets %s', (tags, language) => {
+  expect(systemLanguage(tags.map((languageTag) => ({ languageTag })))).toBe(language);
+});
