@@ -21,7 +21,7 @@ const START: Playhead = { elapsedMs: 0, looped: false };
 
 export const usePlayheadStore = create<PlayheadState>(() => ({ live: START, readout: START }));
 
-let readoutAt = -Infinity;
+let readoutTimer: ReturnType<typeof setTimeout> | null = null;
 
 export function restPlayhead(elapsedMs: number) {
   const playhead = { elapsedMs, looped: false };
@@ -29,15 +29,11 @@ export function restPlayhead(elapsedMs: number) {
 }
 
 export function movePlayhead(live: Playhead) {
-  const now = performance.now();
-  const readoutDue = now - readoutAt >= READOUT_EVERY_MS;
-  if (readoutDue) readoutAt = now;
-  usePlayheadStore.setState(readoutDue ? { live, readout: live } : { live });
-}
-
-/** Brings the readout up to date once the playhead has stopped. */
-export function settlePlayhead() {
-  usePlayheadStore.setState(({ live }) => ({ readout: live }));
+  usePlayheadStore.setState({ live });
+  readoutTimer ??= setTimeout(() => {
+    readoutTimer = null;
+    usePlayheadStore.setState((state) => ({ readout: state.live }));
+  }, READOUT_EVERY_MS);
 }
 
 /** Keeps the playhead with the player while a timeline plays. Returns how to stop doing so. */
@@ -59,7 +55,6 @@ export function followPlayer(): () => void {
     if (before.motion === 'timeline') {
       cancelAnimationFrame(displayFrame);
       catchUp();
-      settlePlayhead();
     }
   });
 }

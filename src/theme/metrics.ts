@@ -30,6 +30,8 @@ export function useWindowShape() {
     panelScale,
     narrow,
     short,
+    /** A phone held upright. */
+    slim: narrow && !short,
     /** A phone, upright or sideways, or a small tablet with large text. */
     compact: narrow || short,
     gutter: narrow || short ? space.sm : space.md,

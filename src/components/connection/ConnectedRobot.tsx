@@ -26,7 +26,11 @@ export function ConnectedRobot() {
             {robotName(t, state)}
           </Text>
         </Row>
-        <Text color="secondary">{t('connect.firmware', { version: state.firmwareVersion ?? '' })}</Text>
+        <Text color="secondary">
+          {state.practice
+            ? t('practice.hint')
+            : t('connect.firmware', { version: state.firmwareVersion ?? '' })}
+        </Text>
       </View>
       <Row wrap>
         <Button
@@ -57,13 +61,10 @@ function PracticeSwitches() {
   }
 
   return (
-    <>
-      <Text color="secondary">{t('practice.hint')}</Text>
-      <Row wrap style={styles.switches}>
-        <Toggle text={t('practice.silent')} value={silent} onChange={changeSilent} />
-        <Button label={t('practice.drop')} onPress={() => practiceRobot.drop()} />
-      </Row>
-    </>
+    <Row wrap style={styles.switches}>
+      <Toggle text={t('practice.silent')} value={silent} onChange={changeSilent} />
+      <Button label={t('practice.drop')} onPress={() => practiceRobot.drop()} />
+    </Row>
   );
 }
 

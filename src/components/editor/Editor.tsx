@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotorPanel } from '@/components/motors/MotorPanel';
 import { FrameStrip } from '@/components/timeline/FrameStrip';
@@ -12,38 +12,53 @@ import { NextStep } from './NextStep';
 import { Toolbar } from './Toolbar';
 import { UndoButtons } from './UndoButtons';
 
-const TIMELINE_HEIGHT = { share: 0.47, min: 280, max: 460 };
+/** The timeline's part of the window. It takes the room that a single row of tiles leaves. */
+const TIMELINE_SHARE = { usual: 0.47, fewMotors: 0.56 };
+const TIMELINE_HEIGHT = { min: 280, max: 520 };
+const MOTORS_MIN_HEIGHT = 230;
+const WIDE_TILE = 220;
 
 /** Motors above the timeline or, on a phone held sideways, beside it. */
 export function Editor() {
   const { id, loop, motors, frames } = useOpenProject();
-  const { height, narrow, short, compact, gutter, panelScale } = useWindowShape();
+  const { width, height, short, slim, compact, gutter, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const timeline = timelineOf({ motors, frames });
 
-  const { share, min, max } = TIMELINE_HEIGHT;
-  const timelineSize = short
-    ? styles.beside
-    : { height: clamp(height * share, min * Math.sqrt(panelScale), max) };
+  const oneRow = (motors.length + 1) * WIDE_TILE * panelScale <= width;
+  const least = TIMELINE_HEIGHT.min * Math.sqrt(panelScale);
+  const share = oneRow ? TIMELINE_SHARE.fewMotors : TIMELINE_SHARE.usual;
+  const timelineHeight = clamp(height * share, least, TIMELINE_HEIGHT.max);
+  const paddingBottom = Math.max(bottom, gutter);
+  const minHeight =
+    paddingBottom + (short ? least : timelineHeight + MOTORS_MIN_HEIGHT * panelScale);
 
   return (
     <PanelText>
-      <View
-        style={[
+      {/* Scrolls only when banners or large text leave too little room. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
           styles.editor,
           short && styles.sideways,
-          { paddingHorizontal: gutter, paddingBottom: Math.max(bottom, gutter) },
+          { minHeight, paddingBottom, paddingHorizontal: gutter },
         ]}
       >
         <View style={styles.motors}>
-          <MotorPanel projectId={id} timeline={timeline} tools={narrow && <UndoButtons />} />
+          <MotorPanel projectId={id} timeline={timeline} tools={slim && <UndoButtons />} />
           <NextStep timeline={timeline} />
         </View>
-        <Card style={[styles.timeline, compact && styles.tight, timelineSize]}>
+        <Card
+          style={[
+            styles.timeline,
+            compact && styles.tight,
+            short ? styles.beside : { height: timelineHeight },
+          ]}
+        >
           <Toolbar timeline={timeline} loop={loop} />
           <FrameStrip projectId={id} timeline={timeline} loop={loop} />
         </Card>
-      </View>
+      </ScrollView>
     </PanelText>
   );
 }

@@ -74,12 +74,12 @@ function TimeReadout({ totalMs, small }: { totalMs: number; small: boolean }) {
     adjustsFontSizeToFit: true,
   } as const;
   return (
-    <View style={styles.time}>
+    <View style={[styles.time, !small && styles.inLine]}>
       <Text testID="elapsed" bold color="primaryText" {...look}>
         {now}
       </Text>
       <Text testID="total" {...look}>
-        {t('amount.seconds', { amount: formatSeconds(totalMs) })}
+        / {t('amount.seconds', { amount: formatSeconds(totalMs) })}
       </Text>
     </View>
   );
@@ -88,4 +88,10 @@ function TimeReadout({ totalMs, small }: { totalMs: number; small: boolean }) {
 const styles = StyleSheet.create({
   tight: { gap: space.xs },
   time: { flex: 1, alignItems: 'flex-end' },
+  inLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+  },
 });

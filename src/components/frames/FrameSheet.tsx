@@ -25,7 +25,7 @@ import type { FrameSheetProps } from './RouteFrame';
 
 export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
   const { t } = useTranslation();
-  const { narrow, short, compact } = useWindowShape();
+  const { slim, compact } = useWindowShape();
   const close = useGoBack();
   const [frame, draft] = useDraft(saved);
 
@@ -53,8 +53,11 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
       }}
     />
   );
-  // It comes and goes while a slider moves, so it must never push the sliders about.
-  const pinRush = narrow && !short;
+  // It comes and goes while a slider moves, so it must never push the sliders about: it has a slot
+  // of its own above them or, where there is no room for that, it goes below them.
+  const advice = (!slim && rushMessage) || (
+    <Hint text={t(project.motors.length ? 'frame.markHint' : 'frame.noMotors')} />
+  );
   const follow = <FollowToggle motors={project.motors} frame={frame} />;
 
   return (
@@ -63,13 +66,13 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
       size="large"
       draft={draft}
       onSave={save}
-      pinned={pinRush && rushMessage}
+      pinned={slim && rushMessage}
       tools={
         <>
           <TestFrameButton
             onTest={() => player.testFrame(timelineWith(draft.settle().value), index)}
           />
-          {!compact && follow}
+          {!slim && follow}
         </>
       }
     >
@@ -94,12 +97,7 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
           />
         </View>
       </Row>
-      {compact && follow}
-      <View style={!pinRush && styles.advice}>
-        {(!pinRush && rushMessage) || (
-          <Hint text={t(project.motors.length ? 'frame.markHint' : 'frame.noMotors')} />
-        )}
-      </View>
+      {!compact && <View style={styles.advice}>{advice}</View>}
       <View>
         {project.motors.map((motor) => (
           <MotorControl
@@ -111,6 +109,8 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
           />
         ))}
       </View>
+      {slim && follow}
+      {compact && advice}
     </DraftSheet>
   );
 }

@@ -21,11 +21,26 @@ interface Props {
 
 export function MotorPanel({ projectId, timeline, tools }: Props) {
   const { t } = useTranslation();
-  const { width, height, gutter, panelScale } = useWindowShape();
+  const { width, height, compact, gutter, panelScale } = useWindowShape();
   const [area, setArea] = useState({ width: width - 2 * gutter, height: height / 3 });
   const { motors } = timeline;
-  const size = tileSize(motors.length + 1, area, panelScale);
+  // A phone shows few tiles, and a slot after the last one would be out of sight.
+  const addInHeading = compact && motors.length > 0;
+  const size = tileSize(motors.length + (addInHeading ? 0 : 1), area, panelScale);
   const full = motors.length >= MAX_MOTORS;
+
+  const add = (
+    <AddSlot
+      testID="add-motor"
+      label={t('motor.add')}
+      iconOnly={addInHeading}
+      disabled={full}
+      onPress={() =>
+        router.navigate({ pathname: '/project/[projectId]/motor', params: { projectId } })
+      }
+      style={!addInHeading && { width: size.width, height: size.height }}
+    />
+  );
 
   return (
     <View style={styles.panel}>
@@ -36,9 +51,11 @@ export function MotorPanel({ projectId, timeline, tools }: Props) {
         <Text size="small" color="secondary" tabular numberOfLines={1} style={styles.count}>
           {motors.length} / {MAX_MOTORS}
         </Text>
+        {addInHeading && add}
         {tools}
       </Row>
       <ScrollView
+        nestedScrollEnabled
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
@@ -52,15 +69,7 @@ export function MotorPanel({ projectId, timeline, tools }: Props) {
             size={size}
           />
         ))}
-        <AddSlot
-          testID="add-motor"
-          label={t('motor.add')}
-          disabled={full}
-          onPress={() =>
-            router.navigate({ pathname: '/project/[projectId]/motor', params: { projectId } })
-          }
-          style={{ width: size.width, height: size.height }}
-        />
+        {!addInHeading && add}
         {full && (
           <View style={[styles.reason, { width: size.width }]}>
             <Hint text={t('motor.full', { max: MAX_MOTORS })} />

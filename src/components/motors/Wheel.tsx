@@ -24,7 +24,7 @@ export function Wheel({ motor, height, turn, speed }: DialProps & { speed: numbe
       </Svg>
       <Animated.View testID="dial" style={[styles.layer, turn]}>
         <Svg width={height} height={height} viewBox="-50 -50 100 100">
-          <Path d="M0 0V-38M0 0L33 19M0 0L-33 19" stroke={colors.outline} strokeWidth={5} />
+          <Path d="M0-38V38M-33-19L33 19M33-19L-33 19" stroke={colors.outline} strokeWidth={3} />
           <Circle r={40} fill="none" stroke={colors.metal} strokeWidth={12} />
           <Circle r={11} fill={color} />
         </Svg>

@@ -15,7 +15,7 @@ import { space, useWindowShape } from '@/theme/metrics';
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
   const { t } = useTranslation();
-  const { narrow, short, gutter } = useWindowShape();
+  const { narrow, short, slim, gutter } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();
   const projectId = useEditorStore((state) => state.projectId);
@@ -50,7 +50,7 @@ export function AppBar() {
         >
           {atHome ? t('projects.title') : titles[screen]}
         </Text>
-        {screen === 'project' && !narrow && <UndoButtons />}
+        {screen === 'project' && !slim && <UndoButtons />}
         {atHome && (
           <Button
             icon="settings"

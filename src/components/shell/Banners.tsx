@@ -27,7 +27,7 @@ export function Banners() {
   return (
     <PanelText>
       <ScrollView
-        style={[styles.banners, { maxHeight: height / 3 }]}
+        style={[styles.banners, { maxHeight: height * 0.4 }]}
         contentContainerStyle={[styles.stack, { paddingHorizontal: gutter }]}
       >
         {alerts.map((alert) => (

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   // As wide as its cards until they fill the row, so that "+" follows them and then stays in reach.
   scroll: { flexGrow: 0, flexShrink: 1, marginLeft: -KNOB / 2 },
   content: { marginHorizontal: KNOB / 2 },
-  add: { marginTop: RULER_HEIGHT },
+  add: { marginTop: RULER_HEIGHT, marginLeft: space.xs },
   addFirst: { flex: 1, marginTop: space.md },
 });

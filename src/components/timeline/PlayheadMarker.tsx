@@ -10,6 +10,7 @@ import { frameIndexAt } from '@/lib/motion/timeline';
 import { usePlayheadStore } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { boundsOf, xAtTime } from './cardLayout';
+import { RULER_HEIGHT } from './Ruler';
 import type { StripProps } from './strip';
 
 export const KNOB = 20;
@@ -40,7 +41,7 @@ export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    top: KNOB,
+    top: RULER_HEIGHT - KNOB,
     bottom: 0,
     left: -KNOB / 2,
     width: KNOB,

@@ -9,7 +9,7 @@ import { startOf, type Timeline } from '@/lib/motion/timeline';
 import { DURATION_MS } from '@/lib/project/model';
 import { fitToRange } from '@/lib/range';
 import { endMotion } from '@/store/playback';
-import { movePlayhead, restPlayhead, settlePlayhead, usePlayheadStore } from '@/store/playhead';
+import { movePlayhead, restPlayhead, usePlayheadStore } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
 import { boundsOf, timeAtX } from './cardLayout';
@@ -37,10 +37,7 @@ export function Ruler({ timeline, layout, scroller, first, last }: StripProps & 
     .minDistance(0)
     .onBegin((finger) => begin(finger))
     .onUpdate((finger) => scroller.move(finger))
-    .onFinalize(() => {
-      scroller.release();
-      settlePlayhead();
-    });
+    .onFinalize(() => scroller.release());
 
   return (
     <GestureDetector gesture={gesture}>
@@ -99,8 +96,9 @@ const styles = StyleSheet.create({
   ruler: { height: RULER_HEIGHT, cursor: 'pointer' },
   tick: {
     position: 'absolute',
+    top: space.sm,
     bottom: space.xs,
-    paddingLeft: space.md,
+    paddingLeft: space.xs,
     borderLeftWidth: 1,
     pointerEvents: 'none',
   },

@@ -44,11 +44,7 @@ export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }:
     <DiscardQuestion onDiscard={discard} onKeep={() => setAsking(false)} />
   ) : (
     <>
-      {tools && (
-        <Row wrap style={styles.lead}>
-          {tools}
-        </Row>
-      )}
+      {tools && <Row style={styles.tools}>{tools}</Row>}
       <Row>
         <Button label={t('common.cancel')} onPress={close} />
         <Button look="primary" label={saveLabel ?? t('common.save')} onPress={onSave} />
@@ -77,5 +73,6 @@ function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep:
 
 const styles = StyleSheet.create({
   lead: { flexGrow: 1, flexShrink: 1 },
+  tools: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   keep: { minWidth: 180 },
 });

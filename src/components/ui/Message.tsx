@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors, type ColorName } from '@/theme/colors';
-import { radius, space, TARGET } from '@/theme/metrics';
+import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -32,6 +32,7 @@ export function Message({ tone, title, text, action, onDismiss }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { icon, fill, border, ink } = TONES[tone];
+  const size = useWindowShape().compact ? 'small' : 'body';
   useAnnouncement(title ?? text);
   return (
     <Row
@@ -42,11 +43,13 @@ export function Message({ tone, title, text, action, onDismiss }: Props) {
       <Row wrap style={styles.body}>
         <View style={styles.words}>
           {title && (
-            <Text bold color={ink}>
+            <Text bold size={size} color={ink}>
               {title}
             </Text>
           )}
-          <Text color={ink}>{text}</Text>
+          <Text size={size} color={ink}>
+            {text}
+          </Text>
         </View>
         {action && <Button {...action} />}
       </Row>
