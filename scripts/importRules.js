@@ -1,5 +1,5 @@
 // ESLint settings that keep the app's layers apart.
-const { existsSync, readdirSync, readFileSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 /** From the top down. A layer imports only from those after it. */
@@ -13,7 +13,7 @@ const root = path.dirname(require.resolve('../package.json'));
 /** The hooks that read a store, directly or through another hook. */
 function storeHooks() {
   const folder = path.join(root, 'src/hooks');
-  const hooks = (existsSync(folder) ? readdirSync(folder) : []).map((file) => ({
+  const hooks = readdirSync(folder).map((file) => ({
     file: `src/hooks/${file}`,
     name: file.split('.')[0],
     source: readFileSync(path.join(folder, file), 'utf8'),
