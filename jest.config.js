@@ -15,9 +15,9 @@ function projectFor(platform) {
       // The React Compiler changes when components render, so tests run with it as the app does.
       [SOURCE_FILES]: [babelJest, { caller: { ...caller, supportsReactCompiler: true } }],
     },
-    // The plural rules polyfill ships only as ES modules, and the font's files are assets.
+    // The font's files are assets, which need transforming too.
     transformIgnorePatterns: [
-      untransformed.replace('(?!(', '(?!(@formatjs|pretendard|'),
+      untransformed.replace('(?!(', '(?!(pretendard|'),
       ...otherUntransformed,
     ],
     moduleNameMapper: {
