@@ -2,7 +2,10 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
@@ -16,6 +19,8 @@
       body {
         margin: 0;
         overflow: hidden;
+        /* Bold text asks for weight 700 for the sake of Chinese; Pretendard's bold is bold already. */
+        font-synthesis: none;
       }
       #root {
         display: flex;

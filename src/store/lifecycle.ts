@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { onUncaughtError } from '@/lib/crash/uncaughtErrors';
+import { onPageUnload } from '@/lib/storage/pageUnload';
 import { claimStorage } from '@/lib/storage/soleInstance';
 import { connection } from './connection';
 import { player } from './playback';
@@ -20,7 +21,16 @@ export function startApp(): () => void {
     if (state === 'active') resume();
     else secure();
   });
-  const unsubscribers = [() => appState.remove(), followPlayer(), onUncaughtError(surviveError)];
+  const unsubscribers = [
+    () => appState.remove(),
+    followPlayer(),
+    onUncaughtError(surviveError),
+    // A closing page may drop a write, and the browser's question gives it time to land.
+    onPageUnload(() => {
+      secure();
+      return storage.isBusy();
+    }),
+  ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 

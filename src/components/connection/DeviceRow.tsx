@@ -30,7 +30,7 @@ export function DeviceRow({ device, onPress }: { device: FoundDevice; onPress: (
       label={[name, shortId(device.id), mark, signal].filter(Boolean).join(', ')}
       aria-busy={busy}
       disabled={connectingTo !== null && !busy}
-      onPress={busy ? undefined : onPress}
+      onPress={onPress}
     >
       <Row style={[styles.row, { borderColor: usedLast ? colors.selectedBorder : colors.border }]}>
         <Text bold numberOfLines={1} style={styles.name}>

@@ -35,7 +35,7 @@ export function MotorTile({ projectId, timeline, motor, size }: Props) {
   return (
     <Touch
       testID="motor-tile"
-      label={[motor.label, type, motor.port, valueText(motor, value)].join(', ')}
+      label={[motor.port, type, motor.label, valueText(motor, value)].join(', ')}
       onPress={() =>
         router.navigate({
           pathname: '/project/[projectId]/motor',

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useAnimatedStyle, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useLivePlayhead } from '@/hooks/useLivePlayhead';
 import { valueAt, type Timeline } from '@/lib/motion/timeline';
@@ -9,6 +10,8 @@ const WHEEL_DEGREES_PER_MS = 0.5;
 /** The style that keeps a motor's horn or wheel with the playhead. */
 export function useDialTurn(timeline: Timeline, motor: Motor) {
   const degrees = useSharedValue(0);
+  // Kept here as well, since reading a shared value waits for the UI thread.
+  const wheelDegrees = useRef(0);
   const reducedMotion = useReducedMotion();
 
   useLivePlayhead(({ elapsedMs, looped }, before) => {
@@ -17,7 +20,8 @@ export function useDialTurn(timeline: Timeline, motor: Motor) {
       degrees.set(value);
     } else if (!reducedMotion && value !== 0) {
       const turned = (value / SPEED.max) * WHEEL_DEGREES_PER_MS * (elapsedMs - before.elapsedMs);
-      degrees.set((from) => (from + turned) % 360);
+      wheelDegrees.current = (wheelDegrees.current + turned) % 360;
+      degrees.set(wheelDegrees.current);
     }
   });
 

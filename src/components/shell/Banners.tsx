@@ -27,6 +27,7 @@ export function Banners() {
   return (
     <PanelText>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={[styles.banners, { maxHeight: height * 0.4 }]}
         contentContainerStyle={[styles.stack, { paddingHorizontal: gutter }]}
       >

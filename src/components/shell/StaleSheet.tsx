@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
 import { useGoBack } from '@/components/ui/useGoBack';
 
 /** Stands in for a sheet whose subject is gone, as after a browser's Forward, and closes itself. */
 export function StaleSheet() {
-  const close = useGoBack();
-  useEffect(() => close(), [close]);
+  useFocusEffect(useGoBack());
   return null;
 }

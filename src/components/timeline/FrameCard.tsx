@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { valueText } from '@/components/motors/valueText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -14,9 +13,9 @@ import { findRush } from '@/lib/motion/servoSpeed';
 import { frameIndexAt, type Timeline } from '@/lib/motion/timeline';
 import { usePlayheadStore } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
-import { radius, space, TARGET } from '@/theme/metrics';
+import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
 import { FrameCurves } from './FrameCurves';
-import { FrameSummary } from './FrameSummary';
+import { FrameSummary, summaryCells } from './FrameSummary';
 import { HOLD_MS } from './useCardDrag';
 
 interface Props {
@@ -36,21 +35,20 @@ export function openFrameMenu(projectId: string, frameId: string) {
 export const FrameCard = memo(function FrameCard({ projectId, timeline, index, loop }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { short } = useWindowShape();
   const frame = timeline.frames[index];
   if (!frame) return null;
 
   const number = index + 1;
   const duration = t('amount.seconds', { amount: formatSeconds(frame.durationMs) });
-  const summaries = summariseFrame(timeline, index);
+  const cells = summaryCells(t, summariseFrame(timeline, index), short ? 2 : 4);
   const tooFast = findRush(timeline, index, loop) !== null;
   const spoken = [
     t('frame.title', { number }),
     duration,
     frame.note,
+    ...cells.map(({ text }) => text),
     tooFast && t('frame.tooFast'),
-    ...summaries
-      .filter(({ changed }) => changed)
-      .map(({ motor, value }) => `${motor.label} ${valueText(motor, value)}`),
   ];
 
   return (
@@ -84,7 +82,7 @@ export const FrameCard = memo(function FrameCard({ projectId, timeline, index, l
         <Text size="small" color="secondary" numberOfLines={1} style={styles.note}>
           {frame.note || '\u00a0'}
         </Text>
-        <FrameSummary summaries={summaries} />
+        <FrameSummary cells={cells} />
         <FrameCurves timeline={timeline} index={index} />
         <Highlight timeline={timeline} index={index} />
       </Touch>

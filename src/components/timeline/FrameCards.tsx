@@ -2,12 +2,12 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useTouchScrollLock } from '@/components/ui/useTouchScrollLock';
 import { reorderFrame } from '@/store/editor';
 import { boundsOf } from './cardLayout';
 import { FrameCard, openFrameMenu } from './FrameCard';
 import { indicesIn, type CardWindow, type StripProps } from './strip';
 import { roomFor, useCardDrag } from './useCardDrag';
-import { useTouchScrollLock } from './useTouchScrollLock';
 
 const LIFT = 12;
 
@@ -19,11 +19,11 @@ interface Props extends StripProps, CardWindow {
 export function FrameCards({ projectId, timeline, layout, scroller, loop, first, last }: Props) {
   const row = useRef<View>(null);
   const idOf = (index: number) => timeline.frames[index]?.id ?? '';
-  const { gesture, drag, shift } = useCardDrag(layout, scroller, {
+  const { gesture, drag, shift, ownsTouch } = useCardDrag(layout, scroller, {
     onDrop: ({ from, to }) => reorderFrame(idOf(from), to),
     onHold: (index) => openFrameMenu(projectId, idOf(index)),
   });
-  useTouchScrollLock(row, drag !== null);
+  useTouchScrollLock(row, ownsTouch);
 
   // The held card stays however far the strip scrolls: a browser drops a touch whose target goes.
   const shown = indicesIn({ first, last });
@@ -64,7 +64,10 @@ function CardPlace({ left, width, shift, children }: PlaceProps) {
     transform: [{ translateX: shift?.get() ?? 0 }, { translateY: shift ? -LIFT : 0 }],
   }));
   return (
-    <Animated.View style={[styles.place, { left, width }, shift && styles.held, lift]}>
+    <Animated.View
+      testID={shift ? 'held-card' : undefined}
+      style={[styles.place, { left, width }, shift && styles.held, lift]}
+    >
       {children}
     </Animated.View>
   );

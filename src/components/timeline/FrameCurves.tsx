@@ -4,7 +4,7 @@ import { startOf, valueAt, type Timeline } from '@/lib/motion/timeline';
 import { ANGLE, servosOf, SPEED } from '@/lib/project/model';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 
-// Heights are percentages of the chart, so it needs no measuring before it is drawn.
+// Drawn on a square of 100 that stretches to the chart, which so needs no measuring.
 const MARGIN = 5;
 const DC_LANE = 11;
 
@@ -27,18 +27,31 @@ export function FrameCurves({ timeline, index }: { timeline: Timeline; index: nu
 
   return (
     <View style={[styles.chart, { backgroundColor: colors.inset }]}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
         {guides.map((y) => (
-          <Line key={y} x2="100%" y1={percent(y)} y2={percent(y)} stroke={colors.border} />
+          <Line
+            key={y}
+            x2={100}
+            vectorEffect="non-scaling-stroke"
+            y1={y}
+            y2={y}
+            stroke={colors.border}
+          />
         ))}
         {wheels.map((motor, wheel) => {
           const rise = (valueAt(timeline, motor, endMs) / SPEED.max) * (lane / 2);
           return (
             <Rect
               key={motor.id}
-              y={percent(zeroOf(wheel) - Math.max(rise, 0))}
-              width="100%"
-              height={percent(Math.abs(rise))}
+              y={zeroOf(wheel) - Math.max(rise, 0)}
+              width={100}
+              height={Math.abs(rise)}
               fill={PORT_COLORS[motor.port]}
             />
           );
@@ -47,9 +60,10 @@ export function FrameCurves({ timeline, index }: { timeline: Timeline; index: nu
           <Line
             key={motor.id}
             testID={`curve-${motor.port}`}
-            x2="100%"
-            y1={percent(heightOf(valueAt(timeline, motor, startMs)))}
-            y2={percent(heightOf(valueAt(timeline, motor, endMs)))}
+            x2={100}
+            vectorEffect="non-scaling-stroke"
+            y1={heightOf(valueAt(timeline, motor, startMs))}
+            y2={heightOf(valueAt(timeline, motor, endMs))}
             stroke={PORT_COLORS[motor.port]}
             strokeWidth={2.5}
           />
@@ -57,10 +71,6 @@ export function FrameCurves({ timeline, index }: { timeline: Timeline; index: nu
       </Svg>
     </View>
   );
-}
-
-function percent(value: number): string {
-  return `${value.toFixed(2)}%`;
 }
 
 const styles = StyleSheet.create({

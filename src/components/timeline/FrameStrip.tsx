@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AddSlot } from '@/components/ui/AddSlot';
@@ -33,7 +33,12 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
   );
   useEffect(() => scroller.release, [scroller]);
 
-  const layout = layOutCards(timeline, panelScale, (short ? width * 0.6 : width) - 2.5 * TARGET);
+  const room = (short ? width * 0.6 : width) - 2.5 * TARGET;
+  // By hand: the compiler would lay the cards out again whenever the strip scrolls.
+  const layout = useMemo(
+    () => layOutCards(timeline, panelScale, room),
+    [timeline, panelScale, room],
+  );
   const first = cardAt(layout, (page - 1) * OVERSCAN);
   const last = cardAt(layout, (page + 2) * OVERSCAN + width);
   const strip = { timeline, layout, scroller };

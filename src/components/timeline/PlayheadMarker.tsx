@@ -24,10 +24,10 @@ export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
 
   useLivePlayhead(({ elapsedMs }) => x.set(xAtTime(layout, timeline, elapsedMs)));
 
+  const { left, width } = boundsOf(layout, index);
   useEffect(() => {
-    const { left, width } = boundsOf(layout, index);
     scroller.reveal({ left, width: width + KNOB }, !reducedMotion);
-  }, [scroller, layout, index, reducedMotion]);
+  }, [scroller, left, width, reducedMotion]);
 
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
   return (

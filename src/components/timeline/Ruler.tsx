@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { adjustableProps } from '@/components/ui/adjustable';
 import { Text } from '@/components/ui/Text';
+import { useTouchScrollLock } from '@/components/ui/useTouchScrollLock';
 import { formatSeconds } from '@/i18n/format';
 import { startOf, type Timeline } from '@/lib/motion/timeline';
 import { DURATION_MS } from '@/lib/project/model';
@@ -22,6 +23,9 @@ const KEY_STEP_MS = 2 * DURATION_MS.step;
 
 /** Dragging along it moves the playhead and the dials, never the robot. */
 export function Ruler({ timeline, layout, scroller, first, last }: StripProps & CardWindow) {
+  const view = useRef<View>(null);
+  useTouchScrollLock(view, () => true);
+
   const scrubTo = (x: number) =>
     movePlayhead({ elapsedMs: timeAtX(layout, timeline, x), looped: false });
 
@@ -41,7 +45,7 @@ export function Ruler({ timeline, layout, scroller, first, last }: StripProps & 
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false}>
+      <View ref={view} collapsable={false}>
         <SpokenPlayhead timeline={timeline}>
           {indicesIn({ first, last }).map((index) => (
             <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, index)} />

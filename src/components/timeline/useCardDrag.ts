@@ -28,11 +28,12 @@ export function useCardDrag(layout: CardLayout, scroller: StripScroller, outcome
     .withTestId('card-drag')
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
+    .onBegin(() => hand.touch())
     .onStart((finger) => hand.pickUp(finger, layout))
     .onUpdate((finger) => hand.move(finger))
     .onEnd((_finger, completed) => hand.putDown(completed ? outcomes : null));
 
-  return { gesture, drag, shift };
+  return { gesture, drag, shift, ownsTouch: hand.ownsTouch };
 }
 
 /** How far card `index` stands aside to make room for the one being dragged. */
@@ -51,12 +52,19 @@ function createHand(
   let held: CardDrag | null = null;
   let startX = 0;
   let moved = false;
+  let ownsTouch = false;
 
   return {
+    /** From the moment that a card lifts until the next touch, so its release is covered too. */
+    ownsTouch: () => ownsTouch,
+    touch() {
+      ownsTouch = false;
+    },
     pickUp(finger: Finger, layout: CardLayout) {
       const from = cardAt(layout, finger.x);
       startX = finger.absoluteX;
       moved = false;
+      ownsTouch = true;
       shift.set(0);
       show((held = { from, to: from }));
       scroller.grab(finger, (x) => {

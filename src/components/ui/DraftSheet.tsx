@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { guardBrowserExits } from './browserExits';
 import { Button } from './Button';
 import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
@@ -34,6 +35,8 @@ export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }:
       }),
     [navigation, draft],
   );
+
+  useEffect(() => guardBrowserExits(draft.needsSaving, () => setAsking(true)), [draft]);
 
   function discard() {
     draft.release();

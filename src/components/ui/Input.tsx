@@ -16,6 +16,8 @@ export function Input({ style, onFocus, onBlur, ...props }: TextInputProps) {
       ref={input}
       autoComplete="off"
       autoCorrect={false}
+      // Sideways, Android's own editor would cover Save and Emergency stop.
+      disableFullscreenUI
       returnKeyType="done"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.secondary}

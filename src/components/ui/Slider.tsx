@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { fitToRange, type Range } from '@/lib/range';
 import { useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
 import { adjustableProps } from './adjustable';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useTouchScrollLock } from './useTouchScrollLock';
 
 const THUMB = 28;
 const TRACK = 6;
@@ -27,6 +29,11 @@ interface Props {
 export function Slider({ label, value, valueText, range, color, mark, onChange }: Props) {
   const colors = useColors();
   const [travel, setTravel] = useState(0);
+  // Not state: the browser asks before a render could answer.
+  const sliding = useSharedValue(false);
+  const view = useRef<View>(null);
+  useTouchScrollLock(view, () => sliding.get());
+
   const span = range.max - range.min;
   const offsetOf = (at: number) => ((at - range.min) / span) * travel;
 
@@ -38,7 +45,9 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
       .runOnJS(true)
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onUpdate(slideTo),
+      .onStart(() => sliding.set(true))
+      .onUpdate(slideTo)
+      .onFinalize(() => sliding.set(false)),
     Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(slideTo),
   );
 
@@ -46,7 +55,7 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   const fillFrom = offsetOf(Math.max(range.min, 0));
   const thumbAt = offsetOf(value);
   return (
-    <View>
+    <View ref={view}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...adjustableProps({

@@ -7,21 +7,25 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY } from '@/theme/metrics';
+import { spaceKeyProps } from './keyboard';
 
-export interface TouchProps extends Omit<PressableProps, 'style'> {
+export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  onPress: () => void;
 }
 
 /** The base of everything that can be tapped: it has a spoken label and shows that it is pressed. */
-export function Touch({ label, style, disabled, ...props }: TouchProps) {
+export function Touch({ label, role = 'button', style, disabled, onPress, ...props }: TouchProps) {
   const pressedStyle = useReducedMotion() ? styles.faded : styles.shrunk;
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={onPress}
+      {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
       {...props}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
     />

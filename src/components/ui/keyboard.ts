@@ -5,4 +5,8 @@ import type { View } from 'react-native';
 
 export function useKeyPress(_matches: (event: KeyboardEvent) => boolean, _onPress: () => void) {}
 
+export function spaceKeyProps(_onPress: () => void) {
+  return {};
+}
+
 export function useFocusWhileOpen(_view: RefObject<View | null>) {}

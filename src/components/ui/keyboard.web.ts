@@ -16,6 +16,17 @@ export function useKeyPress(matches: (event: KeyboardEvent) => boolean, onPress:
   }, []);
 }
 
+/** React Native Web lets the space bar press a button, but not a switch or a radio. */
+export function spaceKeyProps(onPress: () => void) {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+}
+
 /** Moves the focus into `view`, and back to where it was when the view closes. */
 export function useFocusWhileOpen(view: RefObject<View | null>) {
   const [opener] = useState(() => document.activeElement);

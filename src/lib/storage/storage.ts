@@ -34,6 +34,8 @@ export interface Storage {
   deleteProject(id: string): void;
   /** Starts every waiting write before it returns, and needs no timer. Never rejects. */
   flush(): Promise<void>;
+  /** A write is waiting, under way, or has failed and will be tried again. */
+  isBusy(): boolean;
 }
 
 export function createStorage(options: WriteQueueOptions & { files: FileStore }): Storage {
@@ -109,5 +111,6 @@ export function createStorage(options: WriteQueueOptions & { files: FileStore })
     },
 
     flush: queue.flush,
+    isBusy: queue.isBusy,
   };
 }

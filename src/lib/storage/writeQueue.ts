@@ -17,6 +17,7 @@ export interface WriteQueue {
   after(delayMs: number, key: string, write: Write): void;
   now(key: string, write: Write): void;
   flush(): Promise<void>;
+  isBusy(): boolean;
 }
 
 export function createWriteQueue({
@@ -64,6 +65,7 @@ export function createWriteQueue({
       after(0, key, write);
       start(key);
     },
+    isBusy: () => waiting.size + running.size > 0,
     async flush() {
       [...waiting.keys()].forEach(start);
       await Promise.allSettled(running.values());
