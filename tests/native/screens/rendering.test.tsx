@@ -1,0 +1,76 @@
+import { happen, wait } from './device';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { largeProject } from '../../support/projects';
+import { control, dragAlong, labelsOf, middleOfCard, openProject, press } from './student';
+
+const mockCardRendered = jest.fn();
+
+// Counts inside the card's memo, so a render that one of its own hooks causes counts too.
+jest.mock('@/components/timeline/FrameCard', () => {
+  const actual = jest.requireActual('@/components/timeline/FrameCard');
+  const render = actual.FrameCard.type;
+  actual.FrameCard.type = (props) => {
+    mockCardRendered();
+    return render(props);
+  };
+  return actual;
+});
+
+const drawnFrames = () => labelsOf('frame-card').map((label) => Number(label.match(/\d+/)[0]));
+const transformOf = (element) => getAnimatedStyle(element).transform[0];
+
+function movingParts() {
+  const dials = screen.getAllByTestId('dial');
+  let card = screen.getByTestId('active-frame');
+  while (card.props.testID !== 'frame-card') card = card.parent;
+  return {
+    playhead: transformOf(control('playhead')).translateX,
+    horn: transformOf(dials[0]).rotate,
+    wheel: transformOf(dials.at(-1)).rotate,
+    activeFrame: card.props.accessibilityLabel,
+  };
+}
+
+async function expectMovesWithoutRendering(move) {
+  await wait(50);
+  const before = movingParts();
+  expect(mockCardRendered).toHaveBeenCalled();
+  mockCardRendered.mockClear();
+
+  await move();
+  await wait(50);
+  const unmoved = Object.entries(movingParts()).filter(([part, now]) => now === before[part]);
+  expect(unmoved).toEqual([]);
+  expect(mockCardRendered).not.toHaveBeenCalled();
+}
+
+test('of 200 frames only those near the screen are drawn, wherever the strip is', async () => {
+  await openProject(largeProject(200));
+  expect(drawnFrames()[0]).toBe(1);
+  expect(drawnFrames().length).toBeLessThan(12);
+
+  await happen(() =>
+    fireEvent.scroll(control('frame-strip'), { nativeEvent: { contentOffset: { x: 20_000 } } }),
+  );
+  expect(drawnFrames()[0]).toBeGreaterThan(50);
+  expect(drawnFrames().length).toBeLessThan(12);
+  expect(middleOfCard(1)).toBeLessThan(20_000);
+  expect(middleOfCard(drawnFrames().length)).toBeGreaterThan(21_180);
+});
+
+test('playing moves the playhead, the dials and the highlight, and renders no card', async () => {
+  await openProject(largeProject(200));
+  await press('practice-robot');
+  await expectMovesWithoutRendering(async () => {
+    await press('play');
+    for (let step = 0; step < 6; step++) await wait(250);
+  });
+});
+
+test('scrubbing does the same', async () => {
+  await openProject(largeProject(200));
+  await expectMovesWithoutRendering(async () => {
+    for (const number of [1, 2, 3]) await dragAlong('scrub', [0, middleOfCard(number)]);
+  });
+});
