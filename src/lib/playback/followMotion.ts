@@ -8,7 +8,7 @@ export interface FollowMotion extends Motion {
   aimAt(pose: readonly MotorCommand[]): void;
 }
 
-/** Keeps servos on a pose that keeps changing: each gets its newest angle, at most once a step. */
+/** Until stopped, keeps servos on a changing pose: each gets its newest angle, at most once a step. */
 export function startFollowing(
   firstPose: readonly MotorCommand[],
   channel: Channel,
@@ -35,7 +35,7 @@ export function startFollowing(
       return lines;
     },
     waitMs: () => stepMs,
-    isDone: () => pose.every(isDue),
+    isDone: () => false,
     isBehind: () => false,
   };
 }

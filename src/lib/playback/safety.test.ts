@@ -88,7 +88,9 @@ it('leaves nothing turning after any taps, on any link, with replies lost', () =
           await rig.clock.advance(pauseMs);
         }
         const written = rig.lines().length;
-        ACTIONS[endsWithStop ? 'stop' : 'loopOff'](rig);
+        // Following the sliders has no end of its own.
+        const following = rig.states.at(-1)?.motion === 'follow';
+        ACTIONS[endsWithStop || following ? 'stop' : 'loopOff'](rig);
         await rig.clock.advance(timeline.totalMs + 6000);
 
         expectSafe(rig, project.motors);

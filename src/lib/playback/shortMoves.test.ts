@@ -103,6 +103,13 @@ describe('following sliders', () => {
     expect(rig.values('S1')).toEqual([160, 141, 121, 101, 81, 80]);
     expect(rig.values('S2')).toEqual([90]);
     expect(rig.values('M1')).toEqual([]);
+  });
+
+  it('goes on while the sliders rest, until it is stopped', async () => {
+    const rig = playbackRig();
+    await drag(rig);
+    expect(rig.states.map(({ motion }) => motion)).toEqual(['follow']);
+    rig.player.interrupt();
     expect(rig.states.map(({ motion }) => motion)).toEqual(['follow', null]);
   });
 
