@@ -177,6 +177,7 @@ export const en = {
     short: 'Practice',
     use: 'Use practice robot',
     hint: 'A pretend robot inside the app. You can play any timeline, and no real motors move.',
+    faults: 'Make the practice robot go wrong',
     silent: 'Stop answering',
     drop: 'Drop the link',
   },

@@ -180,6 +180,7 @@ export const zhHans: Translation = {
     short: '模拟',
     use: '使用模拟机器人',
     hint: '应用里自带的虚拟机器人，可以用来练习播放时间轴，真实的电机不会转。',
+    faults: '让模拟机器人出故障',
     silent: '停止应答',
     drop: '模拟掉线',
   },

@@ -180,6 +180,7 @@ export const zhHant: Translation = {
     short: '練習',
     use: '使用練習機器人',
     hint: '這是 App 裡的假想機器人，可以播放任何時間軸，真的馬達不會轉動。',
+    faults: '讓練習機器人出狀況',
     silent: '不再回應',
     drop: '模擬斷線',
   },

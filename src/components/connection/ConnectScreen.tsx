@@ -7,6 +7,7 @@ import { connection, useConnected, useConnectionStore } from '@/store/connection
 import { space } from '@/theme/metrics';
 import { ConnectedRobot } from './ConnectedRobot';
 import { LinkTools } from './LinkTools';
+import { PracticeSwitches } from './PracticeSwitches';
 import { ProblemMessage } from './ProblemMessage';
 import { RobotFinder } from './RobotFinder';
 
@@ -51,6 +52,7 @@ export function ConnectScreen() {
         ) : (
           <RobotFinder showAll={showAll} onShowAll={changeShowAll} onFind={find} />
         )}
+        <PracticeSwitches />
         <LinkTools />
       </Page>
       {/* Under a list, so that it never pushes another robot's row beneath a finger. */}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -6,11 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Dot } from '@/components/ui/Dot';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
-import { connection, practiceRobot, useConnectionStore } from '@/store/connection';
+import { connection, useConnectionStore } from '@/store/connection';
 import { player } from '@/store/playback';
 import { useColors } from '@/theme/colors';
-import { space } from '@/theme/metrics';
 import { robotName } from './robotName';
 
 export function ConnectedRobot() {
@@ -45,30 +42,10 @@ export function ConnectedRobot() {
           onPress={() => player.stop()}
         />
       </Row>
-      {state.practice && <PracticeSwitches />}
     </Card>
-  );
-}
-
-/** Lets a class see what the app does when a robot fails. */
-function PracticeSwitches() {
-  const { t } = useTranslation();
-  const [silent, setSilent] = useState(() => practiceRobot.isSilent());
-
-  function changeSilent(value: boolean) {
-    practiceRobot.setSilent(value);
-    setSilent(value);
-  }
-
-  return (
-    <Row wrap style={styles.switches}>
-      <Toggle text={t('practice.silent')} value={silent} onChange={changeSilent} />
-      <Button label={t('practice.drop')} onPress={() => practiceRobot.drop()} />
-    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  switches: { columnGap: space.lg },
 });

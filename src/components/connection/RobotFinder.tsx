@@ -8,7 +8,6 @@ import { Toggle } from '@/components/ui/Toggle';
 import { connection, useConnectionStore } from '@/store/connection';
 import { space } from '@/theme/metrics';
 import { DeviceRow } from './DeviceRow';
-import { PracticeButton } from './PracticeButton';
 
 interface Props {
   showAll: boolean;
@@ -50,7 +49,13 @@ export function RobotFinder({ showAll, onShowAll, onFind }: Props) {
             style={styles.action}
           />
         )}
-        <PracticeButton style={styles.action} />
+        <Button
+          testID="practice-robot"
+          icon="robot"
+          label={t('practice.use')}
+          onPress={() => connection.connectPractice()}
+          style={styles.action}
+        />
       </Row>
       <View style={styles.list}>
         <Toggle

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PracticeButton } from '@/components/connection/PracticeButton';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { movesAnything } from '@/lib/motion/frameSummary';
 import type { Timeline } from '@/lib/motion/timeline';
 import { MAX_FRAMES } from '@/lib/project/model';
-import { useConnected, useConnectionStore } from '@/store/connection';
+import { connection, practiceRobot, useConnected, useConnectionStore } from '@/store/connection';
 import { useMotion, usePlaybackStore } from '@/store/playback';
 import { space, TARGET, useWindowShape } from '@/theme/metrics';
 
 /** Leads from an empty project to Play, and says why a control of the timeline is disabled. */
 export function NextStep({ timeline }: { timeline: Timeline }) {
   const { t } = useTranslation();
-  const { compact } = useWindowShape();
+  const { compact, panelScale } = useWindowShape();
   const connected = useConnected();
   const practice = useConnectionStore((state) => state.practice);
   const playing = useMotion('timeline');
@@ -34,7 +34,7 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
   const size = compact ? 'small' : 'body';
   return (
     <Row wrap style={styles.row}>
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" style={[styles.words, { flexBasis: 140 * panelScale }]}>
         {step && (
           <Text size={size} bold={!playing}>
             {step}
@@ -46,12 +46,25 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
           </Text>
         )}
       </View>
-      {!connected && <PracticeButton brief={compact} />}
+      {!connected && (
+        <Button
+          testID="practice-robot"
+          icon={compact ? undefined : 'robot'}
+          label={t(compact ? 'practice.name' : 'practice.use')}
+          onPress={startPractising}
+        />
+      )}
     </Row>
   );
 }
 
+/** From here it must simply work, whatever fault was last tried on the Connect screen. */
+function startPractising() {
+  practiceRobot.setSilent(false);
+  void connection.connectPractice();
+}
+
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, alignContent: 'center', rowGap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

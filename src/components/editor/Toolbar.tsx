@@ -13,6 +13,8 @@ import { player } from '@/store/playback';
 import { restPlayhead, usePlayheadStore } from '@/store/playhead';
 import { space, useWindowShape } from '@/theme/metrics';
 
+const ONE_LINE_WIDTH = 900;
+
 export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean }) {
   const { t } = useTranslation();
   const { compact } = useWindowShape();
@@ -24,7 +26,7 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
   }
 
   return (
-    <Row style={compact && styles.tight}>
+    <Row wrap style={compact && styles.tight}>
       <Button
         testID="connect"
         icon="bluetooth"
@@ -59,27 +61,26 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
         onPress={() => edit(toggleLoop)}
       />
       <Button icon="home" iconOnly={compact} label={t('editor.goToStart')} onPress={goToStart} />
-      <TimeReadout totalMs={timeline.totalMs} small={compact} />
+      <TimeReadout totalMs={timeline.totalMs} />
     </Row>
   );
 }
 
-function TimeReadout({ totalMs, small }: { totalMs: number; small: boolean }) {
+/** Two short lines where that keeps it beside the buttons; otherwise one, which may go under them. */
+function TimeReadout({ totalMs }: { totalMs: number }) {
   const { t } = useTranslation();
+  const { width, compact, slim, panelScale } = useWindowShape();
   const now = usePlayheadStore((state) => formatSeconds(state.readout.elapsedMs));
-  const look = {
-    size: small ? 'small' : 'body',
-    tabular: true,
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-  } as const;
+  const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
+  const size = compact ? 'small' : 'body';
+  const stacked = slim ? panelScale === 1 : width < ONE_LINE_WIDTH * panelScale;
   return (
-    <View style={[styles.time, !small && styles.inLine]}>
-      <Text testID="elapsed" bold color="primaryText" {...look}>
+    <View style={[styles.time, !stacked && styles.oneLine]}>
+      <Text testID="elapsed" size={size} bold tabular color="primaryText">
         {now}
       </Text>
-      <Text testID="total" {...look}>
-        / {t('amount.seconds', { amount: formatSeconds(totalMs) })}
+      <Text testID="total" size={size} tabular>
+        {stacked ? total : ` / ${total}`}
       </Text>
     </View>
   );
@@ -87,11 +88,6 @@ function TimeReadout({ totalMs, small }: { totalMs: number; small: boolean }) {
 
 const styles = StyleSheet.create({
   tight: { gap: space.xs },
-  time: { flex: 1, alignItems: 'flex-end' },
-  inLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: space.xs,
-  },
+  time: { flexGrow: 1, alignItems: 'flex-end' },
+  oneLine: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

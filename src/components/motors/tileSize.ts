@@ -2,7 +2,7 @@ import { clamp } from '@/lib/range';
 
 export const TILE_GAP = 8;
 
-const WIDTH = { min: 140, max: 240 };
+const WIDTH = { min: 140, max: 260 };
 const PICTURE_HEIGHT = { min: 40, max: 110 };
 /** A tile's two lines of text with their padding. */
 const TEXT_HEIGHT = 68;

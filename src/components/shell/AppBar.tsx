@@ -15,13 +15,14 @@ import { space, useWindowShape } from '@/theme/metrics';
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
   const { t } = useTranslation();
-  const { narrow, short, slim, gutter } = useWindowShape();
+  const { narrow, short, slim, gutter, panelScale } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();
   const projectId = useEditorStore((state) => state.projectId);
   const projectName = useProjectsStore((state) => findProject(state, projectId)?.name);
 
   const atHome = screen === undefined || screen === '(projects)';
+  const cramped = narrow && (!atHome || panelScale > 1);
   const titles: Partial<Record<string, string>> = {
     project: projectName,
     connect: t('connect.title'),
@@ -44,8 +45,8 @@ export function AppBar() {
         <Text
           role="heading"
           bold
-          size={narrow && !atHome ? 'body' : 'title'}
-          numberOfLines={narrow && !atHome ? 2 : 1}
+          size={cramped ? 'body' : 'title'}
+          numberOfLines={cramped ? 2 : 1}
           style={styles.title}
         >
           {atHome ? t('projects.title') : titles[screen]}

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -10,10 +10,9 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   useEffect(() => surviveError(error), [error]);
 
-  function startOver() {
-    router.dismissTo('/');
-    void retry();
-  }
+  // Leaving takes the broken screen away. Only the list itself has to be drawn again.
+  const atHome = usePathname() === '/';
+  const startOver = () => (atHome ? retry() : router.dismissTo('/'));
 
   return (
     <Page>

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { practiceRobot, useConnectionStore } from '@/store/connection';
+import { space } from '@/theme/metrics';
+
+/** Lets a class see what the app does when a robot fails. */
+export function PracticeSwitches() {
+  const { t } = useTranslation();
+  const connected = useConnectionStore((state) => state.practice && state.status === 'connected');
+  const [silent, setSilent] = useState(() => practiceRobot.isSilent());
+  // A silent robot cannot be connected to, so its switch has to stay in reach.
+  if (!connected && !silent) return null;
+
+  function changeSilent(value: boolean) {
+    practiceRobot.setSilent(value);
+    setSilent(value);
+  }
+
+  return (
+    <Card>
+      <Text bold>{t('practice.faults')}</Text>
+      <Row wrap style={styles.switches}>
+        <Toggle text={t('practice.silent')} value={silent} onChange={changeSilent} />
+        {connected && <Button label={t('practice.drop')} onPress={() => practiceRobot.drop()} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  switches: { columnGap: space.lg },
+});
