@@ -1,0 +1,19 @@
+// Retakes the README's picture from a running site: tsx scripts/takeScreenshot.ts <address>
+import { chromium } from '@playwright/test';
+import { openStored, playFor } from '../tests/browser/student';
+import { sortingArm } from '../tests/support/sortingArm';
+import { findChromium } from './findChromium';
+
+async function takeScreenshot(baseURL: string) {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const viewport = { width: 1280, height: 720 };
+  const page = await browser.newPage({ baseURL, viewport, hasTouch: true, locale: 'en-US' });
+  await page.clock.install();
+  await openStored(page, sortingArm());
+  await page.getByTestId('practice-robot').tap();
+  await playFor(page, 2600);
+  await page.screenshot({ path: 'docs/editor.png' });
+  await browser.close();
+}
+
+void takeScreenshot(process.argv[2] ?? 'http://localhost:8080');
