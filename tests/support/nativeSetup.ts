@@ -1,7 +1,7 @@
 // Runs before every native test, and stands in for what only a phone has.
 import 'react-native-gesture-handler/jestSetup';
 
-// Hermes lacks these. Node has them, which would hide a missing polyfill.
+// Hermes lacks these. Node has them, which would hide the gap.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'Locale']) delete Intl[name];
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
