@@ -27,17 +27,6 @@ function expectStoppedAndSaved(robot) {
   expect(storedFile('projects/project-1.json').frames).toHaveLength(2);
 }
 
-/** React logs what an error boundary catches. */
-async function pressExpectingError(name) {
-  console.error.mockImplementationOnce(() => {});
-  await press(name);
-  const others = console.error.mock.calls.filter(
-    ([, error]) => error?.message !== 'A broken sheet',
-  );
-  expect(others).toEqual([]);
-  console.error.mockClear();
-}
-
 async function throwUncaught(message) {
   await happen(() => ErrorUtils.getGlobalHandler()(new Error(message), true));
 }
@@ -47,14 +36,18 @@ beforeEach(() => ErrorUtils.setGlobalHandler(systemHandler.mockClear()));
 
 test('the error screen stops the robot, saves, and leads back to the list', async () => {
   const robot = await drivingWithAnUnsavedEdit();
-  await pressExpectingError('frame-card');
+  // React logs what an error boundary catches.
+  console.error.mockImplementationOnce(() => {});
+  await press('frame-card');
+  expect(console.error).toHaveBeenCalledTimes(1);
+  console.error.mockClear();
+
   sees(en.crash.title);
   expectStoppedAndSaved(robot);
   expect(crashLog()).toContain('A broken sheet');
   expect(control('emergency-stop')).toBeEnabled();
 
-  await pressExpectingError(en.projects.backToList);
-  await press('project-card');
+  await press(en.projects.backToList, 'project-card');
   expect(frameSeconds()).toEqual([5, 5]);
 });
 
