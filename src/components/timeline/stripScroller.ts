@@ -58,6 +58,8 @@ export function createStripScroller(initialWidth: number, onScroll: (offset: num
       view = scrollView;
     },
     resizeView(width: number) {
+      // A banner changes only the height, and must not undo the student's scrolling.
+      if (width === viewWidth) return;
       viewWidth = width;
       showWanted();
     },
