@@ -20,7 +20,7 @@ describe('lines', () => {
 });
 
 describe('replies', () => {
-  const handshake = { type: 'handshake', model: 'E3a1', firmwareVersion: '1.2' };
+  const handshake = { type: 'handshake', firmwareVersion: '1.2' };
 
   it.each([
     ['OK', { type: 'ok' }],

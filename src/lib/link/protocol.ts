@@ -9,9 +9,7 @@ export interface MotorCommand {
 export type Command = MotorCommand | 'HELLO' | 'STOP';
 
 export type Reply =
-  | { type: 'ok' }
-  | { type: 'error'; code: string }
-  | { type: 'handshake'; model: string; firmwareVersion: string };
+  { type: 'ok' } | { type: 'error'; code: string } | { type: 'handshake'; firmwareVersion: string };
 
 export function isDcPort(port: Port): boolean {
   return PORTS.dc.some((each) => each === port);
@@ -32,15 +30,15 @@ export function countFitting(commands: readonly Command[]): number {
 
 // None is anchored at the start: a module's own notices have no line ending, so they run into the
 // reply that follows them, as in "OK+CONNOK,E301,1.2".
-const HANDSHAKE = /OK,(E3[A-Za-z0-9]{2}),(.+)$/;
+const HANDSHAKE = /OK,E3[A-Za-z0-9]{2},(.+)$/;
 const ERROR = /ERR(?:,(.*))?$/;
 const OK = /OK$/;
 
 /** Reads one line from the robot. Anything that is no reply gives null. */
 export function parseReply(line: string): Reply | null {
   const text = line.trim();
-  const [, model, firmwareVersion] = HANDSHAKE.exec(text) ?? [];
-  if (model && firmwareVersion) return { type: 'handshake', model, firmwareVersion };
+  const [, firmwareVersion] = HANDSHAKE.exec(text) ?? [];
+  if (firmwareVersion) return { type: 'handshake', firmwareVersion };
   const error = ERROR.exec(text);
   if (error) return { type: 'error', code: error[1] ?? '' };
   return OK.test(text) ? { type: 'ok' } : null;

@@ -47,6 +47,9 @@ export function createSessions({ clock, report, messages, onError }: SessionOpti
           return lose();
         case 'silent':
           return report.raise('checkBattery');
+        case 'answering':
+          report.dismiss('checkBattery');
+          return report.stopped(deviceId);
         case 'stopped':
           return event.delivered ? report.stopped(deviceId) : warnIfMoving();
         case 'refused':

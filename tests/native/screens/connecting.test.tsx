@@ -180,6 +180,18 @@ describe('the practice robot', () => {
     seesNo(en.nextStep.playingPractice);
   });
 
+  test('takes its warnings down once it answers again', async () => {
+    await openProject(project([motor('M1')], [[10_000, { M1: 60 }]]));
+    await press('practice-robot', 'connect', en.practice.silent, en.common.back, 'play');
+    await wait(5000);
+    sees(en.alert.switchOff.title);
+
+    await press('connect', en.practice.silent, en.common.back, 'play');
+    await wait(100);
+    seesNo(en.alert.switchOff.title);
+    seesNo(en.alert.checkBattery.text);
+  });
+
   test('drops its link on command', async () => {
     await openProject(sweep());
     await press('practice-robot', 'play', 'connect', en.practice.drop);

@@ -16,6 +16,8 @@ export type ChannelEvent =
   | { type: 'refused'; code: string }
   /** Nothing answered for 3 s of motion. The channel has already begun to stop. */
   | { type: 'silent' }
+  /** A robot that was silent, or missed a stop, has accepted a motion's line again. */
+  | { type: 'answering' }
   /** A write hung, or writes keep failing. The channel has closed itself. */
   | { type: 'broken' }
   /** The outcome of a stop, whoever asked for it. */
@@ -38,7 +40,7 @@ export interface Channel {
   mayBeMoving(): boolean;
   /** The link is gone: ends any motion and pending stop, and writes and emits nothing more. */
   close(): void;
-  /** Starts a motion, after zeros for any that it replaces. Null says that a motion is complete. */
+  /** Starts a motion, after zeros for any left running. Null says that a motion is complete. */
   setFeed(feed: Feed | null): void;
   /** Tells the channel that the feed has something new. */
   flush(): void;
@@ -55,6 +57,7 @@ export function createChannel(
   let closed = false;
   // A spoilt HELLO may be answered by ERR, which is nothing to tell the student.
   let onlyGreeted = true;
+  let wentQuiet = false;
 
   const motors = createMotorRecord();
   const outbox = createOutbox({
@@ -78,11 +81,13 @@ export function createChannel(
     mayRetry: () => feed === null,
     onOutcome(delivered) {
       if (delivered) motors.zeros().forEach(motors.confirmed);
+      else wentQuiet = true;
       onEvent({ type: 'stopped', delivered });
     },
   });
   const silence = createSilenceWatch(clock, sendMotion, () => {
     void stop();
+    wentQuiet = true;
     onEvent({ type: 'silent' });
   });
   const stopListening = transport.onLine((line) => {
@@ -96,11 +101,17 @@ export function createChannel(
   function motionLines(commands: readonly MotorCommand[]): Outgoing[] {
     if (commands.length > 0) silence.sent(commands);
     return commands.map((command) => {
-      const line = { command, onAccepted: () => motors.confirmed(command) };
+      const line = { command, onAccepted: () => accepted(command) };
       // A garbled zero would leave its motor running, so it gets a second chance.
       const onRefused = () => outbox.send(motors.isAwaitedZero(command) ? [line] : []);
       return { ...line, onRefused };
     });
+  }
+
+  function accepted(command: MotorCommand) {
+    motors.confirmed(command);
+    if (wentQuiet) onEvent({ type: 'answering' });
+    wentQuiet = false;
   }
 
   function sendMotion(commands: readonly MotorCommand[]) {
@@ -127,7 +138,7 @@ export function createChannel(
     if (closed) return next?.onEnd();
     const ended = feed;
     feed = next;
-    if (next) sendMotion(ended ? motors.zeros() : []);
+    if (next) sendMotion(ended || wentQuiet ? motors.zeros() : []);
     ended?.onEnd();
   }
 
