@@ -23,12 +23,17 @@ export const en = {
     tooLong: 'That is too long. Use {{max}} characters or fewer.',
     clamped: 'Only {{min}} to {{max}} works here, so it is now {{value}}.',
     snapped: 'This goes in steps of {{step}}, so it is now {{value}}.',
-    unreadable: 'That is not a number I can read, so it stays {{value}}. Type digits only.',
+    unreadable: 'That is not a number I can read, so it stays {{value}}. Type it in digits.',
     named: '{{label}}: {{warning}}',
     less: 'Decrease {{label}}',
     more: 'Increase {{label}}',
   },
-  draft: { question: 'Your changes are not saved.', discard: 'Discard', keep: 'Keep editing' },
+  draft: {
+    question: 'Your changes are not saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+    refused: 'Not saved. {{fault}}',
+  },
   projects: {
     title: 'Projects',
     new: 'New project',
@@ -141,6 +146,8 @@ export const en = {
     nothingTurns: 'No servo turns in this frame. Change an angle first.',
     tooShort: 'Make this frame at least {{seconds}} s long first.',
     noRoom: 'Smoothing adds frames, and the timeline is full. Delete some first.',
+    loopJumps:
+      'With Loop on, this would start with a jump. End the last frame at the home angles first.',
     tooFast: 'The middle would be too fast for a servo. Make this frame longer first.',
   },
   status: {
@@ -267,7 +274,7 @@ export const en = {
     },
     connecting: {
       title: 'Connecting',
-      text: 'Switch your robot on, press Connect, and pick it from the list.\n\nMany robots share a name. The four characters after the name tell them apart, and the closest one has the most signal bars.\n\nIf the link drops, the timeline stops and the app tries once to connect again. While the link is gone the app cannot stop the motors, so switch the robot off if it keeps moving.\n\nNo robot? The practice robot plays any timeline on the screen.',
+      text: 'Switch your robot on, press Connect, and pick it from the list.\n\nMany robots share a name. In the tablet app, the four characters after the name tell them apart, and the closest one has the most signal bars.\n\nIf the link drops, the timeline stops and the app tries once to connect again. While the link is gone the app cannot stop the motors, so switch the robot off if it keeps moving.\n\nNo robot? The practice robot plays any timeline on the screen.',
     },
     trouble: {
       title: 'When nothing moves',

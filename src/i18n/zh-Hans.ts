@@ -26,12 +26,17 @@ export const zhHans: Translation = {
     tooLong: '太长啦，不能超过 {{max}} 个字。',
     clamped: '取值范围是 {{min}} 到 {{max}}，已调整为 {{value}}。',
     snapped: '每次只能增减 {{step}}，已调整为 {{value}}。',
-    unreadable: '没认出这个数，仍然是 {{value}}。请只输入数字。',
+    unreadable: '没认出这个数，仍然是 {{value}}。请输入阿拉伯数字。',
     named: '{{label}}：{{warning}}',
     less: '减小{{label}}',
     more: '增大{{label}}',
   },
-  draft: { question: '修改还没有保存。', discard: '不保存', keep: '继续编辑' },
+  draft: {
+    question: '修改还没有保存。',
+    discard: '不保存',
+    keep: '继续编辑',
+    refused: '没有保存。{{fault}}',
+  },
   projects: {
     title: '我的项目',
     new: '新建项目',
@@ -63,7 +68,7 @@ export const zhHans: Translation = {
   },
   editor: {
     undo: '撤销',
-    redo: '恢复',
+    redo: '重做',
     play: '播放',
     loop: '循环',
     goToStart: '回到起点',
@@ -144,6 +149,7 @@ export const zhHans: Translation = {
     nothingTurns: '这一帧里没有舵机转动，请先调一个角度。',
     tooShort: '请先把这一帧的时长调到 {{seconds}} 秒以上。',
     noRoom: '平滑会增加几帧，可是时间轴已经满了。请先删掉一些。',
+    loopJumps: '循环播放时，开头会突然跳一下。请先让最后一帧回到初始角度。',
     tooFast: '中间一段会太快，舵机跟不上。请先加长这一帧。',
   },
   status: {
@@ -255,7 +261,7 @@ export const zhHans: Translation = {
     },
     connecting: {
       title: '怎样连接',
-      text: '给机器人开机，点击“连接”，在列表里选中它。\n\n不少机器人是重名的。可以看名字后面的四个字符来区分，离得最近的信号最强。\n\n掉线后时间轴会停止，应用会自动重连一次。掉线期间应用没法让电机停下，如果机器人还在动，请直接关机。\n\n没有机器人？用模拟机器人也能在屏幕上播放时间轴。',
+      text: '给机器人开机，点击“连接”，在列表里选中它。\n\n不少机器人是重名的。在平板应用里，可以看名字后面的四个字符来区分，离得最近的信号最强。\n\n掉线后时间轴会停止，应用会自动重连一次。掉线期间应用没法让电机停下，如果机器人还在动，请直接关机。\n\n没有机器人？用模拟机器人也能在屏幕上播放时间轴。',
     },
     trouble: {
       title: '机器人不动怎么办',

@@ -26,12 +26,17 @@ export const zhHant: Translation = {
     tooLong: '太長了，最多只能有 {{max}} 個字。',
     clamped: '這裡只能填 {{min}} 到 {{max}}，所以改成 {{value}}。',
     snapped: '每一格是 {{step}}，所以改成 {{value}}。',
-    unreadable: '看不懂這個數字，所以維持 {{value}}。請只輸入數字。',
+    unreadable: '看不懂這個數字，所以維持 {{value}}。請用阿拉伯數字輸入。',
     named: '{{label}}：{{warning}}',
     less: '減少{{label}}',
     more: '增加{{label}}',
   },
-  draft: { question: '你的修改還沒有儲存。', discard: '捨棄', keep: '繼續編輯' },
+  draft: {
+    question: '你的修改還沒有儲存。',
+    discard: '捨棄',
+    keep: '繼續編輯',
+    refused: '還不能儲存。{{fault}}',
+  },
   projects: {
     title: '我的專案',
     new: '新增專案',
@@ -144,6 +149,7 @@ export const zhHant: Translation = {
     nothingTurns: '這個影格沒有伺服馬達在轉，請先改一個角度。',
     tooShort: '請先把這個影格加長到至少 {{seconds}} 秒。',
     noRoom: '這樣會多出幾個影格，但時間軸已經滿了。請先刪除一些。',
+    loopJumps: '重複播放時，一開始會猛轉一下。請先讓最後一個影格回到起始角度。',
     tooFast: '中段會快到伺服馬達跟不上，請先把這個影格加長。',
   },
   status: {
@@ -255,7 +261,7 @@ export const zhHant: Translation = {
     },
     connecting: {
       title: '如何連線',
-      text: '打開機器人的電源，按「連線」，再從清單中選它。\n\n很多機器人的名稱都一樣。名稱後面的四個字元可以分辨它們，離你最近的訊號格數最多。\n\n斷線時，時間軸會停止，App 會試著重新連線一次。斷線期間 App 無法讓馬達停下，如果機器人還在動，請關掉電源。\n\n手邊沒有機器人嗎？練習機器人可以在螢幕上播放任何時間軸。',
+      text: '打開機器人的電源，按「連線」，再從清單中選它。\n\n很多機器人的名稱都一樣。在平板 App 裡，名稱後面的四個字元可以分辨它們，離你最近的訊號格數最多。\n\n斷線時，時間軸會停止，App 會試著重新連線一次。斷線期間 App 無法讓馬達停下，如果機器人還在動，請關掉電源。\n\n手邊沒有機器人嗎？練習機器人可以在螢幕上播放任何時間軸。',
     },
     trouble: {
       title: '機器人不會動怎麼辦',

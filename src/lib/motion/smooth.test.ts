@@ -31,6 +31,17 @@ test.each([
   ['tooShort', sweep(250, 100)],
   ['noRoom', sweep(1000, 180, 198)],
   ['tooFast', sweep(300, 180)],
+  [
+    'loopJumps',
+    project(
+      [motor('S1')],
+      [
+        [1000, { S1: 180 }],
+        [1000, { S1: 0 }],
+      ],
+      { loop: true },
+    ),
+  ],
 ])('it says why it cannot: %s', (refusal, before) => expect(smooth(before)).toEqual({ refusal }));
 
 test('it keeps the total time, the end pose and what DC motors do', () => {

@@ -10,7 +10,7 @@ import {
 import { findRush } from './servoSpeed';
 import { startOf, timelineOf, valueAfter, valueAt } from './timeline';
 
-export type SmoothRefusal = 'nothingTurns' | 'tooShort' | 'noRoom' | 'tooFast';
+export type SmoothRefusal = 'nothingTurns' | 'tooShort' | 'noRoom' | 'tooFast' | 'loopJumps';
 
 export type Smoothing =
   { refusal: null; project: Project; lastFrameId: string } | { refusal: SmoothRefusal };
@@ -63,6 +63,8 @@ export function smoothFrame(project: Project, frameId: string, newId: () => stri
   if (pieces.some((_, piece) => findRush(result, index + piece, false))) {
     return { refusal: 'tooFast' };
   }
+  // The first frame is eased from home, which a later pass may be far from.
+  if (findRush(result, index, project.loop)) return { refusal: 'loopJumps' };
   return { refusal: null, project: smoothed, lastFrameId: pieces.at(-1)?.id ?? frameId };
 }
 
