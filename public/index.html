@@ -25,6 +25,16 @@
       #root {
         display: flex;
       }
+      /* Chromium sorts the whole page into layers again whenever a transform changes, unless the
+         element has an animation. This one never starts. */
+      [data-gliding] {
+        animation: glide 1s 1s paused;
+      }
+      @keyframes glide {
+        to {
+          transform: translateX(0);
+        }
+      }
       /* The theme's page colours, shown until the app has loaded. */
       html {
         background: #fafafa;

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { usePlayheadStore, type Playhead } from '@/store/playhead';
+import { usePlayheadStore, type Pace, type Playhead } from '@/store/playhead';
 
 /** Calls `onMove` now and whenever the playhead moves, without rendering anything. */
-export function useLivePlayhead(onMove: (playhead: Playhead, before: Playhead) => void) {
+export function useLivePlayhead(pace: Pace, onMove: (now: Playhead, before: Playhead) => void) {
   useEffect(() => {
-    const { live } = usePlayheadStore.getState();
-    onMove(live, live);
-    return usePlayheadStore.subscribe((state, before) => onMove(state.live, before.live));
-  }, [onMove]);
+    const now = usePlayheadStore.getState()[pace];
+    onMove(now, now);
+    return usePlayheadStore.subscribe((state, before) => {
+      if (state[pace] !== before[pace]) onMove(state[pace], before[pace]);
+    });
+  }, [pace, onMove]);
 }

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
+import { createThrottle } from '@/lib/throttle';
 import { player, usePlaybackStore } from './playback';
 
-/** Numbers cannot be read faster than this, and drawing them costs the robot's thread time. */
-const READOUT_EVERY_MS = 100;
+const DIALS_EVERY_MS = 60;
+const READOUT_EVERY_MS = 300;
 
 export interface Playhead {
   elapsedMs: number;
@@ -10,51 +11,61 @@ export interface Playhead {
   looped: boolean;
 }
 
+/** One playhead at four paces. Drawing shares the robot's thread, so each part takes the slowest that will do. */
 interface PlayheadState {
-  /** Changes on every display frame: feed it to animated styles, never render from it. */
+  /** On every display frame: feed it to an animated style, never render from it. */
   live: Playhead;
-  /** The same, a few times a second while it moves, for whatever has to render. */
+  /** About as often as a servo gets a new angle. */
+  dials: Playhead;
+  /** As often as a number can be read. */
   readout: Playhead;
+  /** Where it last stood still, for spoken labels. */
+  resting: Playhead;
 }
 
-const START: Playhead = { elapsedMs: 0, looped: false };
+export type Pace = keyof PlayheadState;
 
-export const usePlayheadStore = create<PlayheadState>(() => ({ live: START, readout: START }));
+function stillAt(playhead: Playhead): PlayheadState {
+  return { live: playhead, dials: playhead, readout: playhead, resting: playhead };
+}
 
-let readoutTimer: ReturnType<typeof setTimeout> | null = null;
+export const usePlayheadStore = create(() => stillAt({ elapsedMs: 0, looped: false }));
+
+const dials = createThrottle(DIALS_EVERY_MS);
+const readout = createThrottle(READOUT_EVERY_MS);
+let restTimer: ReturnType<typeof setTimeout> | undefined;
+
+const catchUp = (pace: Pace) => () => usePlayheadStore.setState(({ live }) => ({ [pace]: live }));
 
 export function restPlayhead(elapsedMs: number) {
-  const playhead = { elapsedMs, looped: false };
-  usePlayheadStore.setState({ live: playhead, readout: playhead });
+  usePlayheadStore.setState(stillAt({ elapsedMs, looped: false }));
 }
 
 export function movePlayhead(live: Playhead) {
   usePlayheadStore.setState({ live });
-  readoutTimer ??= setTimeout(() => {
-    readoutTimer = null;
-    usePlayheadStore.setState((state) => ({ readout: state.live }));
-  }, READOUT_EVERY_MS);
+  dials.run(catchUp('dials'));
+  readout.run(catchUp('readout'));
+  clearTimeout(restTimer);
+  restTimer = setTimeout(catchUp('resting'), READOUT_EVERY_MS);
 }
 
 /** Keeps the playhead with the player while a timeline plays. Returns how to stop doing so. */
 export function followPlayer(): () => void {
   let displayFrame = 0;
 
-  function catchUp() {
+  function keepUp() {
     const position = player.position();
     if (position) movePlayhead(position);
-  }
-  function keepUp() {
-    catchUp();
     displayFrame = requestAnimationFrame(keepUp);
   }
 
   return usePlaybackStore.subscribe(({ motion }, before) => {
     if (motion === before.motion) return;
-    if (motion === 'timeline') keepUp();
+    if (motion === 'timeline') displayFrame = requestAnimationFrame(keepUp);
     if (before.motion === 'timeline') {
       cancelAnimationFrame(displayFrame);
-      catchUp();
+      const end = player.position() ?? usePlayheadStore.getState().live;
+      usePlayheadStore.setState(stillAt(end));
     }
   });
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { StopButton } from '@/components/shell/StopButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dot } from '@/components/ui/Dot';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { connection, useConnectionStore } from '@/store/connection';
-import { player } from '@/store/playback';
 import { useColors } from '@/theme/colors';
 import { robotName } from './robotName';
 
@@ -35,12 +35,7 @@ export function ConnectedRobot() {
           label={t('connect.disconnect')}
           onPress={() => connection.disconnect()}
         />
-        <Button
-          look="danger"
-          icon="emergency"
-          label={t('common.emergencyStop')}
-          onPress={() => player.stop()}
-        />
+        <StopButton look="danger" icon="emergency" label={t('common.emergencyStop')} />
       </Row>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { StopButton } from '@/components/shell/StopButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -43,13 +44,7 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
         disabled={!connected || timeline.frames.length === 0}
         onPress={() => player.play(timeline, { loop })}
       />
-      <Button
-        testID="stop"
-        icon="stop"
-        iconOnly={compact}
-        label={t('common.stop')}
-        onPress={() => player.stop()}
-      />
+      <StopButton testID="stop" icon="stop" iconOnly={compact} label={t('common.stop')} />
       <Button
         testID="loop"
         role="switch"

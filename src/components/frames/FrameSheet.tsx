@@ -3,22 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { DraftSheet } from '@/components/ui/DraftSheet';
 import { Hint } from '@/components/ui/Hint';
 import { Message } from '@/components/ui/Message';
-import { NumberField } from '@/components/ui/NumberField';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { textFault } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
 import { useGoBack } from '@/components/ui/useGoBack';
 import { formatSeconds } from '@/i18n/format';
 import { findRush } from '@/lib/motion/servoSpeed';
 import { timelineOf, valueAfter } from '@/lib/motion/timeline';
 import { replaceFrame, saveFrame } from '@/lib/project/frameEdits';
-import { DURATION_MS, NOTE_LENGTH, valueIn, type Frame } from '@/lib/project/model';
-import { textProblem } from '@/lib/project/typedText';
+import { NOTE_LENGTH, valueIn, type Frame } from '@/lib/project/model';
 import { edit } from '@/store/editor';
 import { showNotice } from '@/store/notice';
 import { player } from '@/store/playback';
-import { space, useWindowShape } from '@/theme/metrics';
+import { useWindowShape } from '@/theme/metrics';
+import { DurationAndNote } from './DurationAndNote';
 import { MotorControl } from './MotorControl';
 import { FollowToggle, TestFrameButton } from './RobotTools';
 import type { FrameSheetProps } from './RouteFrame';
@@ -31,13 +28,13 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
 
   const timelineWith = (draftFrame: Frame) =>
     timelineOf(replaceFrame(project, saved.id, () => [draftFrame]));
-  const change = (fields: Partial<Frame>) => draft.update((old) => ({ ...old, ...fields }));
   const timeline = timelineWith(frame);
   const rush = findRush(timeline, index, project.loop);
+  const noteFault = textFault(t, t('frame.note'), frame.note, NOTE_LENGTH);
 
   function save() {
     const { value, changed, warning } = draft.settle();
-    if (textProblem(value.note, NOTE_LENGTH) || !draft.release()) return;
+    if (noteFault || !draft.release()) return;
     close();
     if (changed) edit((current) => saveFrame(current, value), saved.id);
     showNotice(warning);
@@ -49,7 +46,7 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
       text={t('frame.rush', { label: rush.motor.label, seconds: formatSeconds(frame.durationMs) })}
       action={{
         label: t('frame.lengthen', { seconds: formatSeconds(rush.neededMs) }),
-        onPress: () => change({ durationMs: rush.neededMs }),
+        onPress: () => draft.update((old) => ({ ...old, durationMs: rush.neededMs })),
       }}
     />
   );
@@ -65,6 +62,7 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
       title={t('frame.title', { number: index + 1 })}
       size="large"
       draft={draft}
+      fault={noteFault}
       onSave={save}
       pinned={slim && rushMessage}
       tools={
@@ -76,27 +74,7 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
         </>
       }
     >
-      <Row wrap style={styles.head}>
-        <View style={styles.duration}>
-          <Text bold>{t('frame.duration')}</Text>
-          <NumberField
-            label={t('frame.duration')}
-            value={frame.durationMs}
-            unit="milliseconds"
-            range={DURATION_MS}
-            typing={draft.typing}
-            onChange={(durationMs) => change({ durationMs })}
-          />
-        </View>
-        <View style={styles.note}>
-          <TextField
-            label={t('frame.note')}
-            value={frame.note}
-            length={NOTE_LENGTH}
-            onChangeText={(note) => change({ note })}
-          />
-        </View>
-      </Row>
+      <DurationAndNote durationMs={frame.durationMs} note={frame.note} draft={draft} />
       {!compact && <View style={styles.advice}>{advice}</View>}
       <View>
         {project.motors.map((motor) => (
@@ -116,8 +94,5 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  head: { alignItems: 'flex-start', gap: space.md },
-  duration: { gap: space.sm },
-  note: { flexGrow: 1, flexBasis: 100 },
   advice: { minHeight: 58, justifyContent: 'center' },
 });

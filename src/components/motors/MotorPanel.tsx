@@ -28,6 +28,7 @@ export function MotorPanel({ projectId, timeline, tools }: Props) {
   const addInHeading = compact && motors.length > 0;
   const size = tileSize(motors.length + (addInHeading ? 0 : 1), area, panelScale);
   const full = motors.length >= MAX_MOTORS;
+  const reason = full && <Hint text={t('motor.full', { max: MAX_MOTORS })} />;
 
   const add = (
     <AddSlot
@@ -60,6 +61,7 @@ export function MotorPanel({ projectId, timeline, tools }: Props) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
+        {addInHeading && reason && <View style={styles.wholeRow}>{reason}</View>}
         {motors.map((motor) => (
           <MotorTile
             key={motor.id}
@@ -70,10 +72,8 @@ export function MotorPanel({ projectId, timeline, tools }: Props) {
           />
         ))}
         {!addInHeading && add}
-        {full && (
-          <View style={[styles.reason, { width: size.width }]}>
-            <Hint text={t('motor.full', { max: MAX_MOTORS })} />
-          </View>
+        {!addInHeading && reason && (
+          <View style={[styles.reason, { width: size.width }]}>{reason}</View>
         )}
       </ScrollView>
     </View>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   panel: { flex: 1, gap: space.sm },
   count: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  wholeRow: { width: '100%' },
   reason: { justifyContent: 'center' },
 });

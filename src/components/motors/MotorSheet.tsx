@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DraftSheet } from '@/components/ui/DraftSheet';
 import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
-import { TextField } from '@/components/ui/TextField';
+import { textFault, TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useDraft } from '@/components/ui/useDraft';
 import { useGoBack } from '@/components/ui/useGoBack';
@@ -78,6 +78,11 @@ function MotorForm({ initial, isNew }: { initial: Motor; isNew: boolean }) {
       title={t(isNew ? 'motor.add' : 'motor.edit')}
       size="medium"
       draft={draft}
+      fault={
+        hasValidLimits(motor)
+          ? textFault(t, t('motor.label'), motor.label, LABEL_LENGTH)
+          : t('motor.badLimits')
+      }
       onSave={save}
     >
       <TextField

@@ -26,11 +26,8 @@ interface Props {
 export function MotorTile({ projectId, timeline, motor, size }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const turn = useDialTurn(timeline, motor);
   const type = t(`motor.${motor.type}`);
-  const value = usePlayheadStore(({ readout }) =>
-    Math.round(valueAt(timeline, motor, readout.elapsedMs, readout.looped)),
-  );
+  const value = useValue(timeline, motor, 'resting');
 
   return (
     <Touch
@@ -56,17 +53,41 @@ export function MotorTile({ projectId, timeline, motor, size }: Props) {
         {motor.reversed && <Icon name="reversed" color="secondary" size={16} />}
       </Row>
       <View style={styles.picture}>
-        <MotorPicture motor={motor} value={value} height={size.pictureHeight} turn={turn} />
+        <MovingPicture timeline={timeline} motor={motor} height={size.pictureHeight} />
       </View>
       <Row style={styles.line}>
         <Text bold numberOfLines={1} style={styles.label}>
           {motor.label}
         </Text>
-        <Text bold tabular color="primaryText">
-          {valueText(motor, value)}
-        </Text>
+        <Readout timeline={timeline} motor={motor} />
       </Row>
     </Touch>
+  );
+}
+
+type MotorProps = Pick<Props, 'timeline' | 'motor'>;
+
+function useValue(timeline: Timeline, motor: Motor, playhead: 'readout' | 'resting') {
+  return usePlayheadStore((state) =>
+    Math.round(valueAt(timeline, motor, state[playhead].elapsedMs, state[playhead].looped)),
+  );
+}
+
+// These two listen to the playhead themselves, so that playing renders no tile.
+
+function MovingPicture({ timeline, motor, height }: MotorProps & { height: number }) {
+  const turn = useDialTurn(timeline, motor);
+  // A horn is turned by its style alone; only a wheel's arrow is drawn from the value.
+  const value = useValue(timeline, motor, motor.type === 'dc' ? 'readout' : 'resting');
+  return <MotorPicture motor={motor} value={value} height={height} turn={turn} />;
+}
+
+function Readout({ timeline, motor }: MotorProps) {
+  const value = useValue(timeline, motor, 'readout');
+  return (
+    <Text bold tabular color="primaryText">
+      {valueText(motor, value)}
+    </Text>
   );
 }
 

@@ -14,7 +14,7 @@ export function useDialTurn(timeline: Timeline, motor: Motor) {
   const wheelDegrees = useRef(0);
   const reducedMotion = useReducedMotion();
 
-  useLivePlayhead(({ elapsedMs, looped }, before) => {
+  useLivePlayhead('dials', ({ elapsedMs, looped }, before) => {
     const value = valueAt(timeline, motor, elapsedMs, looped);
     if (motor.type === 'servo') {
       degrees.set(value);

@@ -8,9 +8,9 @@ import { Row } from '@/components/ui/Row';
 import { PanelText, Text } from '@/components/ui/Text';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 import { useEditorStore } from '@/store/editor';
-import { player } from '@/store/playback';
 import { findProject, useProjectsStore } from '@/store/projects';
 import { space, useWindowShape } from '@/theme/metrics';
+import { StopButton } from './StopButton';
 
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
@@ -62,13 +62,12 @@ export function AppBar() {
           />
         )}
         <ConnectionBadge disabled={sheetOpen} />
-        <Button
+        <StopButton
           testID="emergency-stop"
           look="danger"
           icon="emergency"
           iconOnly={narrow}
           label={t('common.emergencyStop')}
-          onPress={() => player.stop()}
         />
       </Row>
     </PanelText>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AddSlot } from '@/components/ui/AddSlot';
@@ -29,7 +29,10 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
   const { width, panelScale, short } = useWindowShape();
   const [page, setPage] = useState(0);
   const [scroller] = useState(() =>
-    createStripScroller(width, (offset) => setPage(Math.floor(offset / OVERSCAN))),
+    // New cards are drawn in slices, between which the robot and the display get their turn.
+    createStripScroller(width, (offset) =>
+      startTransition(() => setPage(Math.floor(offset / OVERSCAN))),
+    ),
   );
   useEffect(() => scroller.release, [scroller]);
 

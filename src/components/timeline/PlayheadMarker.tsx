@@ -5,6 +5,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
+import { GLIDING } from '@/components/ui/gliding';
 import { useLivePlayhead } from '@/hooks/useLivePlayhead';
 import { frameIndexAt } from '@/lib/motion/timeline';
 import { usePlayheadStore } from '@/store/playhead';
@@ -22,7 +23,7 @@ export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
   const x = useSharedValue(0);
   const index = usePlayheadStore((state) => frameIndexAt(timeline, state.live.elapsedMs));
 
-  useLivePlayhead(({ elapsedMs }) => x.set(xAtTime(layout, timeline, elapsedMs)));
+  useLivePlayhead('live', ({ elapsedMs }) => x.set(xAtTime(layout, timeline, elapsedMs)));
 
   const { left, width } = boundsOf(layout, index);
   useEffect(() => {
@@ -31,7 +32,7 @@ export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
 
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
   return (
-    <Animated.View testID="playhead" style={[styles.marker, position]}>
+    <Animated.View testID="playhead" {...GLIDING} style={[styles.marker, position]}>
       <View style={[styles.knob, { backgroundColor: colors.primaryText }]} />
       <View style={[styles.line, { backgroundColor: colors.primaryText }]} />
     </Animated.View>

@@ -59,7 +59,7 @@ export function Ruler({ timeline, layout, scroller, first, last }: StripProps & 
 /** The playhead for those who do not drag. It renders alone when the time changes. */
 function SpokenPlayhead({ timeline, children }: { timeline: Timeline; children: ReactNode }) {
   const { t } = useTranslation();
-  const now = usePlayheadStore((state) => Math.round(state.readout.elapsedMs));
+  const now = usePlayheadStore((state) => Math.round(state.resting.elapsedMs));
   const range = { min: 0, max: timeline.totalMs, step: DURATION_MS.step };
 
   function step(direction: 1 | -1) {

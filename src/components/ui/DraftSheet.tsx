@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { guardBrowserExits } from './browserExits';
 import { Button } from './Button';
+import { Message } from './Message';
 import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
@@ -16,15 +17,19 @@ interface Props<Value> extends Pick<SheetProps, 'title' | 'size' | 'pinned' | 'c
   /** Shown to the left of Cancel and Save. */
   tools?: ReactNode;
   saveLabel?: string;
+  /** Why Save is refused. It is repeated beside Save, since its field may be scrolled away. */
+  fault?: string | null;
   onSave: () => void;
 }
 
 /** A sheet with Cancel and Save, which asks before any way out loses a changed draft. */
-export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }: Props<Value>) {
+export function DraftSheet<Value>(props: Props<Value>) {
+  const { draft, tools, saveLabel, fault, pinned, onSave, ...sheet } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const close = useGoBack();
   const [asking, setAsking] = useState(false);
+  const [triedSaving, setTriedSaving] = useState(false);
 
   useEffect(
     () =>
@@ -38,6 +43,11 @@ export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }:
 
   useEffect(() => guardBrowserExits(draft.needsSaving, () => setAsking(true)), [draft]);
 
+  function save() {
+    setTriedSaving(true);
+    onSave();
+  }
+
   function discard() {
     draft.release();
     close();
@@ -50,11 +60,14 @@ export function DraftSheet<Value>({ draft, tools, saveLabel, onSave, ...sheet }:
       {tools && <Row style={styles.tools}>{tools}</Row>}
       <Row>
         <Button label={t('common.cancel')} onPress={close} />
-        <Button look="primary" label={saveLabel ?? t('common.save')} onPress={onSave} />
+        <Button look="primary" label={saveLabel ?? t('common.save')} onPress={save} />
       </Row>
     </>
   );
-  return <Sheet {...sheet} footer={footer} onClose={close} />;
+  const refusal = triedSaving && fault && (
+    <Message tone="warning" text={t('draft.refused', { fault })} />
+  );
+  return <Sheet {...sheet} pinned={refusal || pinned} footer={footer} onClose={close} />;
 }
 
 function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {

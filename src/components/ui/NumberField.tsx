@@ -44,7 +44,7 @@ export function NumberField({ label, value, unit, range, typing, onChange }: Pro
       });
     setTyped(null);
     setWarning(message ? { text: message, value: kept } : null);
-    onChange(kept);
+    if (reading.value !== null) onChange(kept);
     return message && t('field.named', { label, warning: message });
   }
 

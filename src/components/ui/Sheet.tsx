@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/theme/colors';
 import { radius, space, useWindowShape } from '@/theme/metrics';
 import { Button } from './Button';
-import { useFocusWhileOpen, useKeyPress } from './keyboard';
+import { KEEP_FOCUS, useFocusWhileOpen, useKeyPress } from './keyboard';
 import { KeyboardScroll } from './KeyboardScroll';
 import { Row } from './Row';
+import { isStrayTap } from './strayTap';
 import { PanelText, Text } from './Text';
 
 const WIDTHS = { small: 440, medium: 680, large: 860 };
@@ -46,7 +47,7 @@ export function Sheet({ title, size = 'small', footer, pinned, children, onClose
         testID="sheet-backdrop"
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={(event) => isStrayTap('backdrop', event) || onClose()}
         disabled={fills}
         style={StyleSheet.absoluteFill}
       />
@@ -83,6 +84,7 @@ export function Sheet({ title, size = 'small', footer, pinned, children, onClose
               <PanelText>
                 <Row
                   wrap
+                  {...KEEP_FOCUS}
                   style={[styles.footer, compact && styles.tight, { borderColor: colors.divider }]}
                 >
                   {footer}

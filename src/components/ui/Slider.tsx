@@ -1,11 +1,13 @@
-import { useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { fitToRange, type Range } from '@/lib/range';
+import { createThrottle } from '@/lib/throttle';
 import { useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
 import { adjustableProps } from './adjustable';
+import { GLIDING } from './gliding';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useTouchScrollLock } from './useTouchScrollLock';
@@ -14,6 +16,9 @@ const THUMB = 28;
 const TRACK = 6;
 /** A finger that goes this far sideways slides; one that goes this far up or down scrolls. */
 const SLOP = 6;
+/** Each report redraws the sheet, which is too much for every display frame. */
+const REPORT_EVERY_MS = 150;
+const SLOWEST_TAP_MS = 10_000;
 
 interface Props {
   label: string;
@@ -31,29 +36,60 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   const [travel, setTravel] = useState(0);
   // Not state: the browser asks before a render could answer.
   const sliding = useSharedValue(false);
+  const [gliding, setGliding] = useState(false);
   const view = useRef<View>(null);
   useTouchScrollLock(view, () => sliding.get());
 
   const span = range.max - range.min;
   const offsetOf = (at: number) => ((at - range.min) / span) * travel;
 
+  // The thumb follows the finger without rendering; the rest of the sheet catches up.
+  const valueAt = offsetOf(value);
+  const thumbAt = useSharedValue(valueAt);
+  useEffect(() => {
+    if (!sliding.get()) thumbAt.set(valueAt);
+  }, [sliding, thumbAt, valueAt]);
+
+  const [report] = useState(() => createThrottle(REPORT_EVERY_MS));
+  function grab() {
+    sliding.set(true);
+    setGliding(true);
+  }
   function slideTo({ x }: { x: number }) {
-    onChange(fitToRange(range.min + ((x - THUMB / 2) / travel) * span, range));
+    const next = fitToRange(range.min + ((x - THUMB / 2) / travel) * span, range);
+    thumbAt.set(offsetOf(next));
+    report.run(() => startTransition(() => onChange(next)));
+  }
+  function letGo() {
+    sliding.set(false);
+    setGliding(false);
+    report.flush();
   }
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onStart(() => sliding.set(true))
+      .onStart(grab)
       .onUpdate(slideTo)
-      .onFinalize(() => sliding.set(false)),
-    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(slideTo),
+      .onFinalize(letGo),
+    Gesture.Tap()
+      .enabled(!gliding)
+      .runOnJS(true)
+      .maxDistance(SLOP)
+      .maxDuration(SLOWEST_TAP_MS)
+      .onStart(slideTo),
   );
 
   // The fill grows from zero, which for a speed is the middle.
   const fillFrom = offsetOf(Math.max(range.min, 0));
-  const thumbAt = offsetOf(value);
+  const fill = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: (fillFrom + thumbAt.get() - travel) / 2 },
+      { scaleX: Math.abs(thumbAt.get() - fillFrom) / (travel || 1) },
+    ],
+  }));
+  const thumb = useAnimatedStyle(() => ({ transform: [{ translateX: thumbAt.get() }] }));
   return (
     <View ref={view}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -69,27 +105,15 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
           style={styles.slider}
         >
           <View style={[styles.track, { backgroundColor: colors.border }]}>
-            <View
-              style={[
-                styles.fill,
-                {
-                  backgroundColor: color,
-                  left: Math.min(fillFrom, thumbAt),
-                  width: Math.abs(thumbAt - fillFrom),
-                },
-              ]}
+            <Animated.View
+              {...(gliding && GLIDING)}
+              style={[styles.fill, { backgroundColor: color }, fill]}
             />
             <View style={[styles.mark, { backgroundColor: colors.text, left: offsetOf(mark) }]} />
           </View>
-          <View
-            style={[
-              styles.thumb,
-              {
-                backgroundColor: colors.onFill,
-                borderColor: color,
-                transform: [{ translateX: thumbAt }],
-              },
-            ]}
+          <Animated.View
+            {...(gliding && GLIDING)}
+            style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: color }, thumb]}
           />
         </View>
       </GestureDetector>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import type { TextLength } from '@/lib/project/model';
@@ -14,6 +15,14 @@ interface Props extends TextInputProps {
   length: TextLength;
   /** An empty field is a fault only once the student has tried to save it. */
   triedSaving?: boolean;
+}
+
+/** What is wrong with a field's text, with the field's name, or null. */
+export function textFault(t: TFunction, label: string, text: string, length: TextLength) {
+  const problem = textProblem(text, length);
+  return (
+    problem && t('field.named', { label, warning: t(`field.${problem}`, { max: length.max }) })
+  );
 }
 
 /** Has no `maxLength`, which would cut pinyin off before it becomes characters. */

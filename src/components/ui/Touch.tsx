@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +9,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY } from '@/theme/metrics';
 import { spaceKeyProps } from './keyboard';
+import { isStrayTap } from './strayTap';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
@@ -18,13 +20,14 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of everything that can be tapped: it has a spoken label and shows that it is pressed. */
 export function Touch({ label, role = 'button', style, disabled, onPress, ...props }: TouchProps) {
+  const id = useId();
   const pressedStyle = useReducedMotion() ? styles.faded : styles.shrunk;
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={(event) => isStrayTap(id, event) || onPress()}
       {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
       {...props}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}

@@ -16,6 +16,9 @@ export function useKeyPress(matches: (event: KeyboardEvent) => boolean, onPress:
   }, []);
 }
 
+/** Leaving a field can show a warning, which would move Save from under the mouse in mid-click. */
+export const KEEP_FOCUS = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
+
 /** React Native Web lets the space bar press a button, but not a switch or a radio. */
 export function spaceKeyProps(onPress: () => void) {
   return {

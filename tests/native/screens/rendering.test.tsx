@@ -33,13 +33,13 @@ function movingParts() {
 }
 
 async function expectMovesWithoutRendering(move) {
-  await wait(50);
+  await wait(150);
   const before = movingParts();
   expect(mockCardRendered).toHaveBeenCalled();
   mockCardRendered.mockClear();
 
   await move();
-  await wait(50);
+  await wait(150);
   const unmoved = Object.entries(movingParts()).filter(([part, now]) => now === before[part]);
   expect(unmoved).toEqual([]);
   expect(mockCardRendered).not.toHaveBeenCalled();

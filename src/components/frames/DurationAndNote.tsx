@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NumberField } from '@/components/ui/NumberField';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import type { Draft } from '@/components/ui/useDraft';
+import { DURATION_MS, NOTE_LENGTH, type Frame } from '@/lib/project/model';
+import { space } from '@/theme/metrics';
+
+interface Props extends Pick<Frame, 'durationMs' | 'note'> {
+  draft: Draft<Frame>;
+}
+
+export const DurationAndNote = memo(function DurationAndNote({ durationMs, note, draft }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap style={styles.row}>
+      <View style={styles.duration}>
+        <Text bold>{t('frame.duration')}</Text>
+        <NumberField
+          label={t('frame.duration')}
+          value={durationMs}
+          unit="milliseconds"
+          range={DURATION_MS}
+          typing={draft.typing}
+          onChange={(value) => draft.update((frame) => ({ ...frame, durationMs: value }))}
+        />
+      </View>
+      <View style={styles.note}>
+        <TextField
+          label={t('frame.note')}
+          value={note}
+          length={NOTE_LENGTH}
+          onChangeText={(text) => draft.update((frame) => ({ ...frame, note: text }))}
+        />
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', gap: space.md },
+  duration: { gap: space.sm },
+  note: { flexGrow: 1, flexBasis: 100 },
+});
