@@ -30,6 +30,8 @@ export function useWindowShape() {
     panelScale,
     narrow,
     short,
+    /** A tablet held sideways. */
+    roomy: width / panelScale >= 900,
     /** A phone held upright. */
     slim: narrow && !short,
     /** A phone, upright or sideways, or a small tablet with large text. */

@@ -23,7 +23,7 @@ const DOT_COLORS: Record<ConnectionStatus, ColorName> = {
 export function ConnectionBadge({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrow } = useWindowShape();
+  const { narrow, roomy } = useWindowShape();
   const state = useConnectionStore();
 
   const status = t(`status.${state.status}`);
@@ -47,7 +47,7 @@ export function ConnectionBadge({ disabled }: { disabled: boolean }) {
           {narrow ? shortName : name}
         </Text>
       )}
-      {!(name && narrow) && (
+      {(!name || roomy) && (
         <Text size="small" color="secondary" numberOfLines={2} style={!name && styles.words}>
           {status}
         </Text>

@@ -14,8 +14,6 @@ import { player } from '@/store/playback';
 import { restPlayhead, usePlayheadStore } from '@/store/playhead';
 import { space, useWindowShape } from '@/theme/metrics';
 
-const ONE_LINE_WIDTH = 900;
-
 export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean }) {
   const { t } = useTranslation();
   const { compact } = useWindowShape();
@@ -64,11 +62,11 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
 /** Two short lines where that keeps it beside the buttons; otherwise one, which may go under them. */
 function TimeReadout({ totalMs }: { totalMs: number }) {
   const { t } = useTranslation();
-  const { width, compact, slim, panelScale } = useWindowShape();
+  const { roomy, compact, slim, panelScale } = useWindowShape();
   const now = usePlayheadStore((state) => formatSeconds(state.readout.elapsedMs));
   const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
   const size = compact ? 'small' : 'body';
-  const stacked = slim ? panelScale === 1 : width < ONE_LINE_WIDTH * panelScale;
+  const stacked = slim ? panelScale === 1 : !roomy;
   return (
     <View style={[styles.time, !stacked && styles.oneLine]}>
       <Text testID="elapsed" size={size} bold tabular color="primaryText">
