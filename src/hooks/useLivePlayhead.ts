@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { usePlayheadStore, type Pace, type Playhead } from '@/store/playhead';
+import { playhead, type Pace, type Playhead } from '@/store/playhead';
 
 /** Calls `onMove` now and whenever the playhead moves, without rendering anything. */
 export function useLivePlayhead(pace: Pace, onMove: (now: Playhead, before: Playhead) => void) {
   useEffect(() => {
-    const now = usePlayheadStore.getState()[pace];
+    const now = playhead[pace].getState();
     onMove(now, now);
-    return usePlayheadStore.subscribe((state, before) => {
-      if (state[pace] !== before[pace]) onMove(state[pace], before[pace]);
-    });
+    return playhead[pace].subscribe(onMove);
   }, [pace, onMove]);
 }

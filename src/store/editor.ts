@@ -11,7 +11,7 @@ import {
 } from '@/lib/project/history';
 import type { Project } from '@/lib/project/model';
 import { player } from './playback';
-import { restPlayhead, usePlayheadStore } from './playhead';
+import { playhead, restPlayhead } from './playhead';
 import { findProject, putProject, useProjectsStore } from './projects';
 import { storage } from './storage';
 
@@ -72,7 +72,7 @@ function apply({ project, frameId }: Step, before: Project) {
 
   const timeline = timelineOf(project);
   const index = frameId === null ? -1 : indexOfFrame(project, frameId);
-  const { elapsedMs } = usePlayheadStore.getState().live;
+  const { elapsedMs } = playhead.live.getState();
   restPlayhead(index < 0 ? Math.min(elapsedMs, timeline.totalMs) : startOf(timeline, index + 1));
 }
 

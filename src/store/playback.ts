@@ -13,11 +13,15 @@ export const player = createPlayer({
   onChange: (state) => usePlaybackStore.setState(state),
 });
 
+export function isRunning(kind: MotionKind): boolean {
+  return usePlaybackStore.getState().motion === kind;
+}
+
 export function useMotion(kind: MotionKind): boolean {
   return usePlaybackStore((state) => state.motion === kind);
 }
 
 /** Stops the robot if its motion is of this kind, and leaves any other running. */
 export function endMotion(kind: MotionKind) {
-  if (usePlaybackStore.getState().motion === kind) player.interrupt();
+  if (isRunning(kind)) player.interrupt();
 }

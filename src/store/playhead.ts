@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { createThrottle } from '@/lib/throttle';
 import { player, usePlaybackStore } from './playback';
 
@@ -11,38 +11,45 @@ export interface Playhead {
   looped: boolean;
 }
 
-/** One playhead at four paces. Drawing shares the robot's thread, so each part takes the slowest that will do. */
-interface PlayheadState {
+const createPace = () => createStore<Playhead>(() => ({ elapsedMs: 0, looped: false }));
+
+/**
+ * One playhead at four paces. Drawing shares the robot's thread, so each part takes the slowest
+ * that will do, and each pace is a store of its own that wakes no other's listeners.
+ */
+export const playhead = {
   /** On every display frame: feed it to an animated style, never render from it. */
-  live: Playhead;
+  live: createPace(),
   /** About as often as a servo gets a new angle. */
-  dials: Playhead;
+  dials: createPace(),
   /** As often as a number can be read. */
-  readout: Playhead;
+  readout: createPace(),
   /** Where it last stood still, for spoken labels. */
-  resting: Playhead;
+  resting: createPace(),
+};
+
+export type Pace = keyof typeof playhead;
+
+export function usePlayhead<Part>(pace: Exclude<Pace, 'live'>, partOf: (at: Playhead) => Part) {
+  return useStore(playhead[pace], partOf);
 }
-
-export type Pace = keyof PlayheadState;
-
-function stillAt(playhead: Playhead): PlayheadState {
-  return { live: playhead, dials: playhead, readout: playhead, resting: playhead };
-}
-
-export const usePlayheadStore = create(() => stillAt({ elapsedMs: 0, looped: false }));
 
 const dials = createThrottle(DIALS_EVERY_MS);
 const readout = createThrottle(READOUT_EVERY_MS);
 let restTimer: ReturnType<typeof setTimeout> | undefined;
 
-const catchUp = (pace: Pace) => () => usePlayheadStore.setState(({ live }) => ({ [pace]: live }));
+const catchUp = (pace: Pace) => () => playhead[pace].setState(playhead.live.getState(), true);
 
-export function restPlayhead(elapsedMs: number) {
-  usePlayheadStore.setState(stillAt({ elapsedMs, looped: false }));
+function standAt(at: Playhead) {
+  Object.values(playhead).forEach((pace) => pace.setState(at, true));
 }
 
-export function movePlayhead(live: Playhead) {
-  usePlayheadStore.setState({ live });
+export function restPlayhead(elapsedMs: number) {
+  standAt({ elapsedMs, looped: false });
+}
+
+export function movePlayhead(to: Playhead) {
+  playhead.live.setState(to, true);
   dials.run(catchUp('dials'));
   readout.run(catchUp('readout'));
   clearTimeout(restTimer);
@@ -64,8 +71,7 @@ export function followPlayer(): () => void {
     if (motion === 'timeline') displayFrame = requestAnimationFrame(keepUp);
     if (before.motion === 'timeline') {
       cancelAnimationFrame(displayFrame);
-      const end = player.position() ?? usePlayheadStore.getState().live;
-      usePlayheadStore.setState(stillAt(end));
+      standAt(player.position() ?? playhead.live.getState());
     }
   });
 }

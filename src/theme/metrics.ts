@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const radius = { sm: 8, md: 12, lg: 16 } as const;
+export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
 
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 48;

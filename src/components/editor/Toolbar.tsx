@@ -11,7 +11,7 @@ import { toggleLoop } from '@/lib/project/projectEdits';
 import { useConnected } from '@/store/connection';
 import { edit } from '@/store/editor';
 import { player } from '@/store/playback';
-import { restPlayhead, usePlayheadStore } from '@/store/playhead';
+import { restPlayhead, usePlayhead } from '@/store/playhead';
 import { space, useWindowShape } from '@/theme/metrics';
 
 export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean }) {
@@ -63,20 +63,23 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
 function TimeReadout({ totalMs }: { totalMs: number }) {
   const { t } = useTranslation();
   const { roomy, compact, slim, panelScale } = useWindowShape();
-  const now = usePlayheadStore((state) => formatSeconds(state.readout.elapsedMs));
   const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
   const size = compact ? 'small' : 'body';
   const stacked = slim ? panelScale === 1 : !roomy;
   return (
     <View style={[styles.time, !stacked && styles.oneLine]}>
       <Text testID="elapsed" size={size} bold tabular color="primaryText">
-        {now}
+        <ElapsedSeconds />
       </Text>
       <Text testID="total" size={size} tabular>
         {stacked ? total : ` / ${total}`}
       </Text>
     </View>
   );
+}
+
+function ElapsedSeconds() {
+  return usePlayhead('readout', ({ elapsedMs }) => formatSeconds(elapsedMs));
 }
 
 const styles = StyleSheet.create({

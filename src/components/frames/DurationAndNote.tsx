@@ -1,20 +1,17 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NumberField } from '@/components/ui/NumberField';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import type { Draft } from '@/components/ui/useDraft';
+import { useDraftPart, type Draft } from '@/components/ui/useDraft';
 import { DURATION_MS, NOTE_LENGTH, type Frame } from '@/lib/project/model';
 import { space } from '@/theme/metrics';
 
-interface Props extends Pick<Frame, 'durationMs' | 'note'> {
-  draft: Draft<Frame>;
-}
-
-export const DurationAndNote = memo(function DurationAndNote({ durationMs, note, draft }: Props) {
+export function DurationAndNote({ draft }: { draft: Draft<Frame> }) {
   const { t } = useTranslation();
+  const durationMs = useDraftPart(draft, (frame) => frame.durationMs);
+  const note = useDraftPart(draft, (frame) => frame.note);
   return (
     <Row wrap style={styles.row}>
       <View style={styles.duration}>
@@ -38,7 +35,7 @@ export const DurationAndNote = memo(function DurationAndNote({ durationMs, note,
       </View>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: space.md },

@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftSheet } from '@/components/ui/DraftSheet';
 import { Hint } from '@/components/ui/Hint';
-import { Message } from '@/components/ui/Message';
 import { textFault } from '@/components/ui/TextField';
-import { useDraft } from '@/components/ui/useDraft';
+import { useDraft, useDraftPart } from '@/components/ui/useDraft';
 import { useGoBack } from '@/components/ui/useGoBack';
-import { formatSeconds } from '@/i18n/format';
 import { findRush } from '@/lib/motion/servoSpeed';
 import { timelineOf, valueAfter } from '@/lib/motion/timeline';
 import { replaceFrame, saveFrame } from '@/lib/project/frameEdits';
-import { NOTE_LENGTH, valueIn, type Frame } from '@/lib/project/model';
+import { NOTE_LENGTH, type Frame } from '@/lib/project/model';
 import { edit } from '@/store/editor';
 import { showNotice } from '@/store/notice';
 import { player } from '@/store/playback';
@@ -19,18 +17,20 @@ import { DurationAndNote } from './DurationAndNote';
 import { MotorControl } from './MotorControl';
 import { FollowToggle, TestFrameButton } from './RobotTools';
 import type { FrameSheetProps } from './RouteFrame';
+import { RushMessage } from './RushMessage';
 
 export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
   const { t } = useTranslation();
   const { slim, compact } = useWindowShape();
   const close = useGoBack();
-  const [frame, draft] = useDraft(saved);
+  const draft = useDraft(saved);
 
-  const timelineWith = (draftFrame: Frame) =>
-    timelineOf(replaceFrame(project, saved.id, () => [draftFrame]));
-  const timeline = timelineWith(frame);
-  const rush = findRush(timeline, index, project.loop);
-  const noteFault = textFault(t, t('frame.note'), frame.note, NOTE_LENGTH);
+  const timeline = timelineOf(project);
+  const timelineWith = (frame: Frame) => timelineOf(replaceFrame(project, saved.id, () => [frame]));
+  const rushIn = (frame: Frame) => findRush(timelineWith(frame), index, project.loop);
+  const rushed = useDraftPart(draft, (frame) => rushIn(frame) !== null);
+  const note = useDraftPart(draft, (frame) => frame.note);
+  const noteFault = textFault(t, t('frame.note'), note, NOTE_LENGTH);
 
   function save() {
     const { value, changed, warning } = draft.settle();
@@ -40,22 +40,13 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
     showNotice(warning);
   }
 
-  const rushMessage = rush && (
-    <Message
-      tone="warning"
-      text={t('frame.rush', { label: rush.motor.label, seconds: formatSeconds(frame.durationMs) })}
-      action={{
-        label: t('frame.lengthen', { seconds: formatSeconds(rush.neededMs) }),
-        onPress: () => draft.update((old) => ({ ...old, durationMs: rush.neededMs })),
-      }}
-    />
-  );
+  const rushMessage = rushed && <RushMessage draft={draft} rushIn={rushIn} />;
   // It comes and goes while a slider moves, so it must never push the sliders about: it has a slot
   // of its own above them or, where there is no room for that, it goes below them.
   const advice = (!slim && rushMessage) || (
     <Hint text={t(project.motors.length ? 'frame.markHint' : 'frame.noMotors')} />
   );
-  const follow = <FollowToggle motors={project.motors} frame={frame} />;
+  const follow = <FollowToggle motors={project.motors} draft={draft} />;
 
   return (
     <DraftSheet
@@ -74,14 +65,13 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
         </>
       }
     >
-      <DurationAndNote durationMs={frame.durationMs} note={frame.note} draft={draft} />
+      <DurationAndNote draft={draft} />
       {!compact && <View style={styles.advice}>{advice}</View>}
       <View>
         {project.motors.map((motor) => (
           <MotorControl
             key={motor.id}
             motor={motor}
-            value={valueIn(frame, motor)}
             previous={valueAfter(timeline, motor, index - 1)}
             draft={draft}
           />

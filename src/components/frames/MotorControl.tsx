@@ -1,32 +1,32 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MotorPicture } from '@/components/motors/MotorPicture';
 import { PortChip } from '@/components/motors/PortChip';
 import { valueText } from '@/components/motors/valueText';
+import { SpeedArrow } from '@/components/motors/Wheel';
 import { NumberField } from '@/components/ui/NumberField';
 import { Row } from '@/components/ui/Row';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Draft } from '@/components/ui/useDraft';
+import { useDraftPart, type Draft } from '@/components/ui/useDraft';
 import { rangeOf, valueIn, type Frame, type FrameValue, type Motor } from '@/lib/project/model';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import { space, TARGET, useWindowShape } from '@/theme/metrics';
 
 interface Props {
   motor: Motor;
-  value: FrameValue;
   /** Its angle or speed at the end of the frame before. */
   previous: number;
   draft: Draft<Frame>;
 }
 
-/** One motor's row in the frame editor. Memoised, so a slider redraws its own row alone. */
-export const MotorControl = memo(function MotorControl({ motor, value, previous, draft }: Props) {
+/** One motor's row in the frame editor. */
+export function MotorControl({ motor, previous, draft }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { narrow } = useWindowShape();
+  const value = useDraftPart(draft, (frame) => valueIn(frame, motor));
   const isServo = motor.type === 'servo';
   const shown = value.hold ? previous : value.target;
   const range = rangeOf(motor);
@@ -53,7 +53,7 @@ export const MotorControl = memo(function MotorControl({ motor, value, previous,
       <View style={styles.picture}>
         <MotorPicture
           motor={motor}
-          value={shown}
+          arrow={<SpeedArrow motor={motor} speed={shown} />}
           height={TARGET - space.xs}
           turn={isServo && { transform: [{ rotate: `${shown}deg` }] }}
         />
@@ -99,7 +99,7 @@ export const MotorControl = memo(function MotorControl({ motor, value, previous,
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   control: { paddingVertical: space.sm, borderTopWidth: 1 },

@@ -5,10 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
+import type { Draft } from '@/components/ui/useDraft';
 import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
 import { servosOf, type Frame, type Motor } from '@/lib/project/model';
 import { useConnected } from '@/store/connection';
-import { endMotion, player, useMotion } from '@/store/playback';
+import { endMotion, isRunning, player, useMotion } from '@/store/playback';
 import { space } from '@/theme/metrics';
 
 export function TestFrameButton({ onTest }: { onTest: () => void }) {
@@ -24,15 +25,20 @@ export function TestFrameButton({ onTest }: { onTest: () => void }) {
 }
 
 /** The switch shows the player's own state, so whatever stops the robot also switches it off. */
-export function FollowToggle({ motors, frame }: { motors: readonly Motor[]; frame: Frame }) {
+export function FollowToggle({ motors, draft }: { motors: readonly Motor[]; draft: Draft<Frame> }) {
   const { t } = useTranslation();
   const connected = useConnected();
   const following = useMotion('follow');
   useEndMotionOnClose('follow');
 
-  useEffect(() => {
-    if (following) player.follow(motors, frame);
-  }, [following, motors, frame]);
+  useEffect(
+    () =>
+      draft.store.subscribe((frame) => {
+        // Asked afresh, so that a move just after Stop cannot start the robot again.
+        if (isRunning('follow')) player.follow(motors, frame);
+      }),
+    [motors, draft],
+  );
 
   return (
     <Row wrap style={styles.follow}>
@@ -41,7 +47,9 @@ export function FollowToggle({ motors, frame }: { motors: readonly Motor[]; fram
           text={t('frame.follow')}
           value={following}
           disabled={!connected}
-          onChange={(on) => (on ? player.follow(motors, frame) : endMotion('follow'))}
+          onChange={(on) =>
+            on ? player.follow(motors, draft.store.getState()) : endMotion('follow')
+          }
         />
       )}
       {!connected && (

@@ -1,6 +1,6 @@
-import { ServoDial, type DialProps } from './ServoDial';
-import { Wheel } from './Wheel';
+import { ServoDial } from './ServoDial';
+import { Wheel, type WheelProps } from './Wheel';
 
-export function MotorPicture({ value, ...dial }: DialProps & { value: number }) {
-  return dial.motor.type === 'servo' ? <ServoDial {...dial} /> : <Wheel {...dial} speed={value} />;
+export function MotorPicture({ arrow, ...dial }: WheelProps) {
+  return dial.motor.type === 'servo' ? <ServoDial {...dial} /> : <Wheel {...dial} arrow={arrow} />;
 }

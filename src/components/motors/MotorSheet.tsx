@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { StaleSheet } from '@/components/shell/StaleSheet';
 import { Button } from '@/components/ui/Button';
 import { DraftSheet } from '@/components/ui/DraftSheet';
@@ -48,7 +49,8 @@ function MotorForm({ initial, isNew }: { initial: Motor; isNew: boolean }) {
   const project = useOpenProject();
   const close = useGoBack();
   const connected = useConnected();
-  const [motor, draft] = useDraft(initial);
+  const draft = useDraft(initial);
+  const motor = useStore(draft.store);
   useEndMotionOnClose('tryMotor');
 
   const change = (fields: Partial<Motor>) => draft.update((old) => ({ ...old, ...fields }));

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { valueAt, type Timeline } from '@/lib/motion/timeline';
 import type { Motor } from '@/lib/project/model';
-import { usePlayheadStore } from '@/store/playhead';
+import { usePlayhead } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { MotorPicture } from './MotorPicture';
@@ -15,6 +15,7 @@ import { PortChip } from './PortChip';
 import type { TileSize } from './tileSize';
 import { useDialTurn } from './useDialTurn';
 import { valueText } from './valueText';
+import { SpeedArrow } from './Wheel';
 
 interface Props {
   projectId: string;
@@ -28,6 +29,7 @@ export function MotorTile({ projectId, timeline, motor, size }: Props) {
   const colors = useColors();
   const type = t(`motor.${motor.type}`);
   const value = useValue(timeline, motor, 'resting');
+  const turn = useDialTurn(timeline, motor);
 
   return (
     <Touch
@@ -53,13 +55,20 @@ export function MotorTile({ projectId, timeline, motor, size }: Props) {
         {motor.reversed && <Icon name="reversed" color="secondary" size={16} />}
       </Row>
       <View style={styles.picture}>
-        <MovingPicture timeline={timeline} motor={motor} height={size.pictureHeight} />
+        <MotorPicture
+          motor={motor}
+          height={size.pictureHeight}
+          turn={turn}
+          arrow={<MovingArrow timeline={timeline} motor={motor} />}
+        />
       </View>
       <Row style={styles.line}>
         <Text bold numberOfLines={1} style={styles.label}>
           {motor.label}
         </Text>
-        <Readout timeline={timeline} motor={motor} />
+        <Text bold tabular color="primaryText">
+          <Readout timeline={timeline} motor={motor} />
+        </Text>
       </Row>
     </Touch>
   );
@@ -67,28 +76,20 @@ export function MotorTile({ projectId, timeline, motor, size }: Props) {
 
 type MotorProps = Pick<Props, 'timeline' | 'motor'>;
 
-function useValue(timeline: Timeline, motor: Motor, playhead: 'readout' | 'resting') {
-  return usePlayheadStore((state) =>
-    Math.round(valueAt(timeline, motor, state[playhead].elapsedMs, state[playhead].looped)),
+function useValue(timeline: Timeline, motor: Motor, pace: 'readout' | 'resting') {
+  return usePlayhead(pace, ({ elapsedMs, looped }) =>
+    Math.round(valueAt(timeline, motor, elapsedMs, looped)),
   );
 }
 
-// These two listen to the playhead themselves, so that playing renders no tile.
-
-function MovingPicture({ timeline, motor, height }: MotorProps & { height: number }) {
-  const turn = useDialTurn(timeline, motor);
-  // A horn is turned by its style alone; only a wheel's arrow is drawn from the value.
-  const value = useValue(timeline, motor, motor.type === 'dc' ? 'readout' : 'resting');
-  return <MotorPicture motor={motor} value={value} height={height} turn={turn} />;
-}
+// These two listen to the playhead themselves, so that playing renders no tile, nor even its Text.
 
 function Readout({ timeline, motor }: MotorProps) {
-  const value = useValue(timeline, motor, 'readout');
-  return (
-    <Text bold tabular color="primaryText">
-      {valueText(motor, value)}
-    </Text>
-  );
+  return valueText(motor, useValue(timeline, motor, 'readout'));
+}
+
+function MovingArrow({ timeline, motor }: MotorProps) {
+  return <SpeedArrow motor={motor} speed={useValue(timeline, motor, 'readout')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,10 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { ANGLE, type Motor } from '@/lib/project/model';
 import { PORT_COLORS, useColors } from '@/theme/colors';
+import { radius } from '@/theme/metrics';
 
 export interface DialProps {
   motor: Motor;
@@ -12,28 +13,45 @@ export interface DialProps {
   turn: ComponentProps<typeof Animated.View>['style'];
 }
 
-// Drawn on a square of 100 around the pivot, of which the top 60 show.
-const VIEW_BOX = '-50 -50 100 100';
-const SHOWN = 0.6;
+// Sizes are hundredths of a square around the pivot, of which the top 60 show.
+const SHOWN = 60;
 const RADIUS = 45;
+const HORN = { length: 40, width: 8 };
+const HUB = { diameter: 16, ring: 5 };
 
 /** A servo's horn, on an arc that is coloured between its limits. */
 export function ServoDial({ motor, height, turn }: DialProps) {
   const colors = useColors();
   const color = PORT_COLORS[motor.port];
-  const side = height / SHOWN;
+  const unit = height / SHOWN;
+  const around = (length: number, width: number) => ({
+    left: (50 - length / 2) * unit,
+    top: (50 - width / 2) * unit,
+    width: length * unit,
+    height: width * unit,
+  });
   return (
-    <View style={[styles.dial, { width: side, height }]}>
-      <Svg width={side} height={side} viewBox={VIEW_BOX} style={styles.layer}>
+    <View>
+      <Svg width={100 * unit} height={height} viewBox={`-50 -50 100 ${SHOWN}`}>
         <Path d={arc(ANGLE.min, ANGLE.max)} stroke={colors.divider} {...STROKE} />
-        <Path d={arc(motor.minAngle, motor.maxAngle)} stroke={color} opacity={0.5} {...STROKE} />
+        <Path
+          d={arc(motor.minAngle, motor.maxAngle)}
+          stroke={color}
+          strokeOpacity={0.5}
+          {...STROKE}
+        />
       </Svg>
-      <Animated.View testID="dial" style={[styles.layer, turn]}>
-        <Svg width={side} height={side} viewBox={VIEW_BOX}>
-          <Line x2={-RADIUS + 9} stroke={color} {...STROKE} strokeWidth={8} />
-          <Circle r={5.5} fill={colors.card} stroke={colors.metal} strokeWidth={5} />
-        </Svg>
+      {/* Plain views, since a browser repaints an SVG whenever it turns. */}
+      <Animated.View testID="dial" style={[styles.part, around(2 * HORN.length, HORN.width), turn]}>
+        <View style={[styles.horn, { backgroundColor: color }]} />
       </Animated.View>
+      <View
+        style={[
+          styles.part,
+          around(HUB.diameter, HUB.diameter),
+          { borderWidth: HUB.ring * unit, borderColor: colors.metal, backgroundColor: colors.card },
+        ]}
+      />
     </View>
   );
 }
@@ -50,6 +68,6 @@ function arc(from: number, to: number): string {
 const STROKE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round' } as const;
 
 const styles = StyleSheet.create({
-  dial: { overflow: 'hidden' },
-  layer: { position: 'absolute' },
+  part: { position: 'absolute', borderRadius: radius.round },
+  horn: { flex: 1, width: '50%', borderRadius: radius.round },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { DraftSheet } from '@/components/ui/DraftSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useDraft } from '@/components/ui/useDraft';
@@ -17,7 +18,8 @@ interface Props {
 export function NameSheet({ title, initialName, saveLabel, onSave }: Props) {
   const { t } = useTranslation();
   const close = useGoBack();
-  const [name, draft] = useDraft(initialName);
+  const draft = useDraft(initialName);
+  const name = useStore(draft.store);
   const [triedSaving, setTriedSaving] = useState(false);
 
   function save() {

@@ -11,14 +11,14 @@ import { formatSeconds } from '@/i18n/format';
 import { summariseFrame } from '@/lib/motion/frameSummary';
 import { findRush } from '@/lib/motion/servoSpeed';
 import { frameIndexAt, type Timeline } from '@/lib/motion/timeline';
-import { usePlayheadStore } from '@/store/playhead';
+import { usePlayhead } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
 import { FrameCurves } from './FrameCurves';
 import { FrameSummary, summaryCells } from './FrameSummary';
 import { HOLD_MS } from './useCardDrag';
 
-interface Props {
+export interface FrameCardProps {
   projectId: string;
   timeline: Timeline;
   index: number;
@@ -32,7 +32,12 @@ export function openFrameMenu(projectId: string, frameId: string) {
   });
 }
 
-export const FrameCard = memo(function FrameCard({ projectId, timeline, index, loop }: Props) {
+export const FrameCard = memo(function FrameCard({
+  projectId,
+  timeline,
+  index,
+  loop,
+}: FrameCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { short } = useWindowShape();
@@ -99,9 +104,12 @@ export const FrameCard = memo(function FrameCard({ projectId, timeline, index, l
 });
 
 /** Listens to the playhead itself, so that playing renders no card. */
-function Highlight({ timeline, index }: Pick<Props, 'timeline' | 'index'>) {
+function Highlight({ timeline, index }: Pick<FrameCardProps, 'timeline' | 'index'>) {
   const colors = useColors();
-  const active = usePlayheadStore(({ live }) => frameIndexAt(timeline, live.elapsedMs) === index);
+  const active = usePlayhead(
+    'dials',
+    ({ elapsedMs }) => frameIndexAt(timeline, elapsedMs) === index,
+  );
   if (!active) return null;
   return (
     <View

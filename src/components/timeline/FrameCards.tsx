@@ -1,11 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTouchScrollLock } from '@/components/ui/useTouchScrollLock';
 import { reorderFrame } from '@/store/editor';
 import { boundsOf } from './cardLayout';
-import { FrameCard, openFrameMenu } from './FrameCard';
+import { FrameCard, openFrameMenu, type FrameCardProps } from './FrameCard';
 import { indicesIn, type CardWindow, type StripProps } from './strip';
 import { roomFor, useCardDrag } from './useCardDrag';
 
@@ -36,14 +36,16 @@ export function FrameCards({ projectId, timeline, layout, scroller, loop, first,
         {shown.map((index) => {
           const { left, width } = boundsOf(layout, index);
           return (
-            <CardPlace
+            <PlacedCard
               key={idOf(index)}
+              projectId={projectId}
+              timeline={timeline}
+              index={index}
+              loop={loop}
               left={left + roomFor(drag, layout, index)}
               width={width}
               shift={drag?.from === index ? shift : null}
-            >
-              <FrameCard projectId={projectId} timeline={timeline} index={index} loop={loop} />
-            </CardPlace>
+            />
           );
         })}
       </View>
@@ -51,15 +53,15 @@ export function FrameCards({ projectId, timeline, layout, scroller, loop, first,
   );
 }
 
-interface PlaceProps {
+interface PlaceProps extends FrameCardProps {
   left: number;
   width: number;
   /** Given while the card is held. */
   shift: SharedValue<number> | null;
-  children: ReactNode;
 }
 
-function CardPlace({ left, width, shift, children }: PlaceProps) {
+/** Memoised, so that scrolling renders only the card that comes into reach. */
+const PlacedCard = memo(function PlacedCard({ left, width, shift, ...card }: PlaceProps) {
   const lift = useAnimatedStyle(() => ({
     transform: [{ translateX: shift?.get() ?? 0 }, { translateY: shift ? -LIFT : 0 }],
   }));
@@ -68,10 +70,10 @@ function CardPlace({ left, width, shift, children }: PlaceProps) {
       testID={shift ? 'held-card' : undefined}
       style={[styles.place, { left, width }, shift && styles.held, lift]}
     >
-      {children}
+      <FrameCard {...card} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flex: 1 },

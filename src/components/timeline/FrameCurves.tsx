@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { startOf, valueAt, type Timeline } from '@/lib/motion/timeline';
 import { ANGLE, servosOf, SPEED } from '@/lib/project/model';
 import { PORT_COLORS, useColors } from '@/theme/colors';
@@ -34,16 +34,11 @@ export function FrameCurves({ timeline, index }: { timeline: Timeline; index: nu
         preserveAspectRatio="none"
         style={StyleSheet.absoluteFill}
       >
-        {guides.map((y) => (
-          <Line
-            key={y}
-            x2={100}
-            vectorEffect="non-scaling-stroke"
-            y1={y}
-            y2={y}
-            stroke={colors.border}
-          />
-        ))}
+        <Path
+          d={guides.map((y) => `M 0 ${y} H 100`).join(' ')}
+          vectorEffect="non-scaling-stroke"
+          stroke={colors.border}
+        />
         {wheels.map((motor, wheel) => {
           const rise = (valueAt(timeline, motor, endMs) / SPEED.max) * (lane / 2);
           return (

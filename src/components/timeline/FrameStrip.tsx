@@ -10,11 +10,11 @@ import { edit } from '@/store/editor';
 import { space, TARGET, useWindowShape } from '@/theme/metrics';
 import { cardAt, layOutCards } from './cardLayout';
 import { FrameCards } from './FrameCards';
-import { KNOB, PlayheadMarker } from './PlayheadMarker';
+import { KeepPlayheadInView, KNOB, PlayheadMarker } from './PlayheadMarker';
 import { Ruler, RULER_HEIGHT } from './Ruler';
-import { createStripScroller } from './stripScroller';
+import { createStripScroller, PAGE } from './stripScroller';
 
-/** Cards are drawn this far beyond each end of the view, and chosen afresh at each such distance. */
+/** Cards are drawn at least this far beyond each end of the view. */
 const OVERSCAN = 200;
 
 interface Props {
@@ -30,9 +30,7 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
   const [page, setPage] = useState(0);
   const [scroller] = useState(() =>
     // New cards are drawn in slices, between which the robot and the display get their turn.
-    createStripScroller(width, (offset) =>
-      startTransition(() => setPage(Math.floor(offset / OVERSCAN))),
-    ),
+    createStripScroller(width, (reached) => startTransition(() => setPage(reached))),
   );
   useEffect(() => scroller.release, [scroller]);
 
@@ -42,8 +40,8 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
     () => layOutCards(timeline, panelScale, room),
     [timeline, panelScale, room],
   );
-  const first = cardAt(layout, (page - 1) * OVERSCAN);
-  const last = cardAt(layout, (page + 2) * OVERSCAN + width);
+  const first = cardAt(layout, page * PAGE - OVERSCAN);
+  const last = cardAt(layout, (page + 1) * PAGE + width + OVERSCAN);
   const strip = { timeline, layout, scroller };
   const empty = timeline.frames.length === 0;
 
@@ -69,6 +67,7 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
             <Ruler {...strip} first={first} last={last} />
             <FrameCards {...strip} first={first} last={last} projectId={projectId} loop={loop} />
             <PlayheadMarker {...strip} />
+            <KeepPlayheadInView {...strip} />
           </View>
         </ScrollView>
       )}

@@ -8,7 +8,7 @@ import Animated, {
 import { GLIDING } from '@/components/ui/gliding';
 import { useLivePlayhead } from '@/hooks/useLivePlayhead';
 import { frameIndexAt } from '@/lib/motion/timeline';
-import { usePlayheadStore } from '@/store/playhead';
+import { usePlayhead } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { boundsOf, xAtTime } from './cardLayout';
 import { RULER_HEIGHT } from './Ruler';
@@ -16,19 +16,10 @@ import type { StripProps } from './strip';
 
 export const KNOB = 20;
 
-/** Draws the playhead, and keeps its frame in view. */
-export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
+export function PlayheadMarker({ timeline, layout }: StripProps) {
   const colors = useColors();
-  const reducedMotion = useReducedMotion();
   const x = useSharedValue(0);
-  const index = usePlayheadStore((state) => frameIndexAt(timeline, state.live.elapsedMs));
-
   useLivePlayhead('live', ({ elapsedMs }) => x.set(xAtTime(layout, timeline, elapsedMs)));
-
-  const { left, width } = boundsOf(layout, index);
-  useEffect(() => {
-    scroller.reveal({ left, width: width + KNOB }, !reducedMotion);
-  }, [scroller, left, width, reducedMotion]);
 
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
   return (
@@ -37,6 +28,17 @@ export function PlayheadMarker({ timeline, layout, scroller }: StripProps) {
       <View style={[styles.line, { backgroundColor: colors.primaryText }]} />
     </Animated.View>
   );
+}
+
+/** Draws nothing, so that reaching another frame renders nothing else. */
+export function KeepPlayheadInView({ timeline, layout, scroller }: StripProps) {
+  const reducedMotion = useReducedMotion();
+  const index = usePlayhead('dials', ({ elapsedMs }) => frameIndexAt(timeline, elapsedMs));
+  const { left, width } = boundsOf(layout, index);
+  useEffect(() => {
+    scroller.reveal({ left, width: width + KNOB }, !reducedMotion);
+  }, [scroller, left, width, reducedMotion]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,21 +1,20 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { adjustableProps } from '@/components/ui/adjustable';
+import type { Finger } from '@/components/ui/drag';
+import { DragArea } from '@/components/ui/DragArea';
 import { Text } from '@/components/ui/Text';
-import { useTouchScrollLock } from '@/components/ui/useTouchScrollLock';
 import { formatSeconds } from '@/i18n/format';
 import { startOf, type Timeline } from '@/lib/motion/timeline';
 import { DURATION_MS } from '@/lib/project/model';
 import { fitToRange } from '@/lib/range';
 import { endMotion } from '@/store/playback';
-import { movePlayhead, restPlayhead, usePlayheadStore } from '@/store/playhead';
+import { movePlayhead, restPlayhead, usePlayhead } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
 import { boundsOf, timeAtX } from './cardLayout';
 import { indicesIn, type CardWindow, type StripProps } from './strip';
-import type { Finger } from './stripScroller';
 
 export const RULER_HEIGHT = TARGET;
 
@@ -23,9 +22,6 @@ const KEY_STEP_MS = 2 * DURATION_MS.step;
 
 /** Dragging along it moves the playhead and the dials, never the robot. */
 export function Ruler({ timeline, layout, scroller, first, last }: StripProps & CardWindow) {
-  const view = useRef<View>(null);
-  useTouchScrollLock(view, () => true);
-
   const scrubTo = (x: number) =>
     movePlayhead({ elapsedMs: timeAtX(layout, timeline, x), looped: false });
 
@@ -35,31 +31,21 @@ export function Ruler({ timeline, layout, scroller, first, last }: StripProps & 
     scrubTo(finger.x);
   };
 
-  const gesture = Gesture.Pan()
-    .withTestId('scrub')
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin((finger) => begin(finger))
-    .onUpdate((finger) => scroller.move(finger))
-    .onFinalize(() => scroller.release());
-
   return (
-    <GestureDetector gesture={gesture}>
-      <View ref={view} collapsable={false}>
-        <SpokenPlayhead timeline={timeline}>
-          {indicesIn({ first, last }).map((index) => (
-            <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, index)} />
-          ))}
-        </SpokenPlayhead>
-      </View>
-    </GestureDetector>
+    <DragArea name="scrub" onGrab={begin} onMove={scroller.move} onRelease={scroller.release}>
+      <SpokenPlayhead timeline={timeline}>
+        {indicesIn({ first, last }).map((index) => (
+          <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, index)} />
+        ))}
+      </SpokenPlayhead>
+    </DragArea>
   );
 }
 
 /** The playhead for those who do not drag. It renders alone when the time changes. */
 function SpokenPlayhead({ timeline, children }: { timeline: Timeline; children: ReactNode }) {
   const { t } = useTranslation();
-  const now = usePlayheadStore((state) => Math.round(state.resting.elapsedMs));
+  const now = usePlayhead('resting', ({ elapsedMs }) => Math.round(elapsedMs));
   const range = { min: 0, max: timeline.totalMs, step: DURATION_MS.step };
 
   function step(direction: 1 | -1) {
@@ -84,7 +70,7 @@ function SpokenPlayhead({ timeline, children }: { timeline: Timeline; children: 
   );
 }
 
-function Tick({ left, ms }: { left: number; ms: number }) {
+const Tick = memo(function Tick({ left, ms }: { left: number; ms: number }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -94,7 +80,7 @@ function Tick({ left, ms }: { left: number; ms: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ruler: { height: RULER_HEIGHT, cursor: 'pointer' },

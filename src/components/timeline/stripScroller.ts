@@ -1,4 +1,5 @@
 import type { ScrollView } from 'react-native';
+import type { Finger } from '@/components/ui/drag';
 import { clamp } from '@/lib/range';
 
 /** A finger this near an end of the strip scrolls it, faster the nearer it is. */
@@ -7,17 +8,13 @@ const EDGE_POINTS_PER_MS = 1;
 /** How much of its neighbour shows beside a card that is brought into view. */
 const PEEK = 48;
 
-export interface Finger {
-  /** Where it is along the whole strip. */
-  x: number;
-  /** Where it is on the screen. */
-  absoluteX: number;
-}
+/** Scrolling is reported in steps of this width, so that most of it renders nothing. */
+export const PAGE = 400;
 
 export type StripScroller = ReturnType<typeof createStripScroller>;
 
 /** Scrolls the strip for the playhead and for a dragging finger, without rendering anything. */
-export function createStripScroller(initialWidth: number, onScroll: (offset: number) => void) {
+export function createStripScroller(initialWidth: number, onPage: (page: number) => void) {
   let view: ScrollView | null = null;
   let viewWidth = initialWidth;
   let contentWidth = 0;
@@ -26,11 +23,17 @@ export function createStripScroller(initialWidth: number, onScroll: (offset: num
   let drag: { viewX: number; absoluteX: number; onMove: (x: number) => void } | null = null;
   let displayFrame = 0;
 
+  function arriveAt(x: number) {
+    const page = Math.floor(x / PAGE);
+    if (page !== Math.floor(offset / PAGE)) onPage(page);
+    offset = x;
+  }
+
   function scrollTo(x: number, animated: boolean) {
     const target = clamp(x, 0, Math.max(0, contentWidth - viewWidth));
     if (Math.abs(target - offset) < 1) return;
     view?.scrollTo({ x: target, animated });
-    if (!animated) onScroll((offset = target));
+    if (!animated) arriveAt(target);
   }
 
   function showWanted() {
@@ -69,7 +72,7 @@ export function createStripScroller(initialWidth: number, onScroll: (offset: num
     },
     scrolled(x: number) {
       // During a drag the view only echoes, late, what it was told.
-      if (!drag) onScroll((offset = x));
+      if (!drag) arriveAt(x);
     },
     reveal(bounds: { left: number; width: number }, glide: boolean) {
       wanted = { ...bounds, glide };

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { Finger } from '@/components/ui/drag';
 import { boundsOf, cardAt, type CardLayout } from './cardLayout';
-import type { Finger, StripScroller } from './stripScroller';
+import type { StripScroller } from './stripScroller';
 
 export const HOLD_MS = 350;
 /** A held finger trembles; one that stays within this has not moved. */

@@ -1,24 +1,21 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { fitToRange, type Range } from '@/lib/range';
 import { createThrottle } from '@/lib/throttle';
 import { useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
 import { adjustableProps } from './adjustable';
+import type { Finger } from './drag';
+import { DragArea } from './DragArea';
 import { GLIDING } from './gliding';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useTouchScrollLock } from './useTouchScrollLock';
 
 const THUMB = 28;
 const TRACK = 6;
-/** A finger that goes this far sideways slides; one that goes this far up or down scrolls. */
-const SLOP = 6;
-/** Each report redraws the sheet, which is too much for every display frame. */
-const REPORT_EVERY_MS = 150;
-const SLOWEST_TAP_MS = 10_000;
+/** Each report lays the page out again, which is too much for every display frame. */
+const REPORT_EVERY_MS = 100;
 
 interface Props {
   label: string;
@@ -34,52 +31,33 @@ interface Props {
 export function Slider({ label, value, valueText, range, color, mark, onChange }: Props) {
   const colors = useColors();
   const [travel, setTravel] = useState(0);
-  // Not state: the browser asks before a render could answer.
-  const sliding = useSharedValue(false);
-  const [gliding, setGliding] = useState(false);
-  const view = useRef<View>(null);
-  useTouchScrollLock(view, () => sliding.get());
+  const [sliding, setSliding] = useState(false);
 
   const span = range.max - range.min;
   const offsetOf = (at: number) => ((at - range.min) / span) * travel;
 
   // The thumb follows the finger without rendering; the rest of the sheet catches up.
-  const valueAt = offsetOf(value);
-  const thumbAt = useSharedValue(valueAt);
+  const restsAt = offsetOf(value);
+  const thumbAt = useSharedValue(restsAt);
   useEffect(() => {
-    if (!sliding.get()) thumbAt.set(valueAt);
-  }, [sliding, thumbAt, valueAt]);
+    if (!sliding) thumbAt.set(restsAt);
+  }, [sliding, thumbAt, restsAt]);
 
   const [report] = useState(() => createThrottle(REPORT_EVERY_MS));
-  function grab() {
-    sliding.set(true);
-    setGliding(true);
-  }
-  function slideTo({ x }: { x: number }) {
+  function slideTo({ x }: Finger) {
     const next = fitToRange(range.min + ((x - THUMB / 2) / travel) * span, range);
     thumbAt.set(offsetOf(next));
     report.run(() => startTransition(() => onChange(next)));
   }
-  function letGo() {
-    sliding.set(false);
-    setGliding(false);
-    report.flush();
+  function grab(finger: Finger) {
+    setSliding(true);
+    slideTo(finger);
   }
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-SLOP, SLOP])
-      .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onStart(grab)
-      .onUpdate(slideTo)
-      .onFinalize(letGo),
-    Gesture.Tap()
-      .enabled(!gliding)
-      .runOnJS(true)
-      .maxDistance(SLOP)
-      .maxDuration(SLOWEST_TAP_MS)
-      .onStart(slideTo),
-  );
+  function letGo() {
+    report.flush();
+    // In step with the last report, or the thumb would jump back to the one before it.
+    startTransition(() => setSliding(false));
+  }
 
   // The fill grows from zero, which for a speed is the middle.
   const fillFrom = offsetOf(Math.max(range.min, 0));
@@ -91,8 +69,8 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   }));
   const thumb = useAnimatedStyle(() => ({ transform: [{ translateX: thumbAt.get() }] }));
   return (
-    <View ref={view}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+    <View>
+      <DragArea name={label} scrollsPast onGrab={grab} onMove={slideTo} onRelease={letGo}>
         <View
           {...adjustableProps({
             label,
@@ -106,17 +84,17 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
         >
           <View style={[styles.track, { backgroundColor: colors.border }]}>
             <Animated.View
-              {...(gliding && GLIDING)}
+              {...(sliding && GLIDING)}
               style={[styles.fill, { backgroundColor: color }, fill]}
             />
             <View style={[styles.mark, { backgroundColor: colors.text, left: offsetOf(mark) }]} />
           </View>
           <Animated.View
-            {...(gliding && GLIDING)}
+            {...(sliding && GLIDING)}
             style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: color }, thumb]}
           />
         </View>
-      </GestureDetector>
+      </DragArea>
       <Row aria-hidden style={styles.ends}>
         {[range.min, range.max].map((end) => (
           <Text key={end} size="small" color="secondary" tabular>

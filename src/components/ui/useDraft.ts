@@ -1,4 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore } from 'zustand';
+import { subscribeWithSelector } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 
 /** How a number field tells its sheet of text that has not been judged yet. */
 export interface Typing {
@@ -7,7 +10,10 @@ export interface Typing {
   end(): void;
 }
 
+const storeOf = <Value>(initial: Value) => createStore(subscribeWithSelector(() => initial));
+
 export interface Draft<Value> {
+  store: Omit<ReturnType<typeof storeOf<Value>>, 'setState'>;
   typing: Typing;
   update(change: (value: Value) => Value): void;
   /**
@@ -21,14 +27,32 @@ export interface Draft<Value> {
 }
 
 /** A sheet's working copy of `initial`. */
-export function useDraft<Value>(initial: Value): [Value, Draft<Value>] {
-  const [value, setValue] = useState(initial);
-  const [draft] = useState(() => createDraft(initial, setValue));
-  return [value, draft];
+export function useDraft<Value>(initial: Value): Draft<Value> {
+  const [draft] = useState(() => createDraft(initial));
+  return draft;
 }
 
-function createDraft<Value>(initial: Value, show: (value: Value) => void): Draft<Value> {
-  let value = initial;
+/**
+ * Renders only when this part of the draft changes, so that a slider redraws its own row alone.
+ * It is held as state because zustand's own hook cannot render in a transition.
+ */
+export function useDraftPart<Value, Part>({ store }: Draft<Value>, partOf: (value: Value) => Part) {
+  const [part, setPart] = useState(() => partOf(store.getState()));
+  const select = useEffectEvent(partOf);
+  useEffect(
+    // At once too, since the draft may have moved on while a transition was rendering.
+    () =>
+      store.subscribe((value) => select(value), setPart, {
+        equalityFn: shallow,
+        fireImmediately: true,
+      }),
+    [store],
+  );
+  return part;
+}
+
+function createDraft<Value>(initial: Value): Draft<Value> {
+  const store = storeOf(initial);
   let warning: string | null = null;
   let released = false;
   let waiting: (() => string | null) | null = null;
@@ -41,10 +65,12 @@ function createDraft<Value>(initial: Value, show: (value: Value) => void): Draft
 
   function settle() {
     endTyping();
+    const value = store.getState();
     return { value, changed: JSON.stringify(value) !== JSON.stringify(initial), warning };
   }
 
   return {
+    store,
     typing: {
       begin(judge) {
         waiting = judge;
@@ -54,8 +80,7 @@ function createDraft<Value>(initial: Value, show: (value: Value) => void): Draft
     update(change) {
       endTyping();
       warning = null;
-      value = change(value);
-      show(value);
+      store.setState(change, true);
     },
     settle,
     release() {

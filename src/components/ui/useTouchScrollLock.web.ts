@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
-import type { View } from 'react-native';
 
 const EVENTS = ['touchmove', 'touchend'] as const;
 
@@ -7,12 +6,12 @@ const EVENTS = ['touchmove', 'touchend'] as const;
  * Keeps a gesture's touch from the browser, which would scroll with it, end it as a fling that
  * swallows the next tap, or end it as a click on whatever the gesture has just opened.
  */
-export function useTouchScrollLock(view: RefObject<View | null>, isLocked: () => boolean) {
+export function useTouchScrollLock(view: RefObject<unknown>, isLocked: () => boolean) {
   const onTouch = useEffectEvent((event: TouchEvent) => {
     if (isLocked() && event.cancelable) event.preventDefault();
   });
   useEffect(() => {
-    const element: unknown = view.current;
+    const element = view.current;
     if (!(element instanceof HTMLElement)) return;
     // A touch can be cancelled only by a listener that was there when it began.
     const listener = (event: TouchEvent) => onTouch(event);

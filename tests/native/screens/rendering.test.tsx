@@ -1,10 +1,22 @@
 import { happen, wait } from './device';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { largeProject } from '../../support/projects';
-import { control, dragAlong, labelsOf, middleOfCard, openProject, press } from './student';
+import { largeProject, motor, project } from '../../support/projects';
+import {
+  angleOf,
+  control,
+  dragAlong,
+  labelsOf,
+  measureSlider,
+  middleOfCard,
+  openFrame,
+  openProject,
+  press,
+  sliderFor,
+} from './student';
 
 const mockCardRendered = jest.fn();
+const mockFieldRendered = jest.fn();
 
 // Counts inside the card's memo, so a render that one of its own hooks causes counts too.
 jest.mock('@/components/timeline/FrameCard', () => {
@@ -15,6 +27,16 @@ jest.mock('@/components/timeline/FrameCard', () => {
     return render(props);
   };
   return actual;
+});
+
+jest.mock('@/components/ui/NumberField', () => {
+  const actual = jest.requireActual('@/components/ui/NumberField');
+  return {
+    NumberField(props) {
+      mockFieldRendered(props.label);
+      return actual.NumberField(props);
+    },
+  };
 });
 
 const drawnFrames = () => labelsOf('frame-card').map((label) => Number(label.match(/\d+/)[0]));
@@ -73,4 +95,13 @@ test('scrubbing does the same', async () => {
   await expectMovesWithoutRendering(async () => {
     for (const number of [1, 2, 3]) await dragAlong('scrub', [0, middleOfCard(number)]);
   });
+});
+
+test('a slider renders its own row alone', async () => {
+  await openProject(project([motor('S1'), motor('S2'), motor('M1')], [[1000]]));
+  await openFrame(1);
+  const placeOf = await measureSlider(sliderFor(angleOf('S2')));
+  mockFieldRendered.mockClear();
+  await dragAlong(sliderFor(angleOf('S2')), [90, 100, 110].map(placeOf));
+  expect(new Set(mockFieldRendered.mock.calls.flat())).toEqual(new Set([angleOf('S2')]));
 });

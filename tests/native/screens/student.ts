@@ -6,6 +6,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { StyleSheet } from 'react-native';
 import { en } from '@/i18n/en';
 
+const SLIDER_THUMB = 28;
+
 /** A string of the app with its placeholders filled in. */
 export const say = (text, values = {}) => text.replace(/{{(\w+)}}/g, (_, name) => values[name]);
 
@@ -17,7 +19,7 @@ export function control(name) {
 
 export const labelOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 export const labelsOf = (testID) => screen.queryAllByTestId(testID).map(labelOf);
-const textIn = ({ props }) => [props.children].flat().join('');
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
 export const textOf = (testID) => textIn(screen.getByTestId(testID));
 
 export const sees = (text) => expect(screen.getAllByText(text)).not.toHaveLength(0);
@@ -60,6 +62,7 @@ export function enter(label, text) {
 export const fieldText = (label) => control(label).props.value;
 export const angleOf = (label) => say(en.frame.angle, { label });
 export const speedOf = (label) => say(en.frame.speed, { label });
+export const sliderFor = (label) => say(en.frame.slider, { label });
 
 /** Launches the app with this one project, and opens it. */
 export async function openProject(project, options = {}) {
@@ -97,8 +100,8 @@ export function middleOfCard(number) {
   return left + width / 2;
 }
 
-/** A finger that goes down at the first of these places on the strip, and lifts at the last. */
-export async function dragAlong(gesture: 'card-drag' | 'scrub', places: number[]) {
+/** A finger that goes down at the first of these places along a control, and lifts at the last. */
+export async function dragAlong(gesture: string, places: number[]) {
   const fingers = places.map((x) => ({ x, absoluteX: x }));
   await happen(() =>
     fireGestureHandler(getByGestureTestId(gesture), [
@@ -107,6 +110,14 @@ export async function dragAlong(gesture: 'card-drag' | 'scrub', places: number[]
       { ...fingers.at(-1), state: State.END },
     ]),
   );
+}
+
+/** Gives the slider a track of two points a step, and returns where a value lies along it. */
+export async function measureSlider(label) {
+  const { 'aria-valuemin': min, 'aria-valuemax': max } = control(label).props;
+  const layout = { width: 2 * (max - min) + SLIDER_THUMB };
+  await happen(() => fireEvent(control(label), 'layout', { nativeEvent: { layout } }));
+  return (value) => 2 * (value - min) + SLIDER_THUMB / 2;
 }
 
 /** Works a slider or the ruler as a screen reader does. */

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { SLOP, type DragAreaProps, type DragHandling } from './drag';
+import { useTouchScrollLock } from './useTouchScrollLock';
+
+/** On plain pointer events, since gesture-handler's web side measures the page on every move. */
+export function DragArea({ children, ...handling }: DragAreaProps) {
+  const area = useRef<HTMLDivElement>(null);
+  const press = useRef<Press | null>(null);
+  useTouchScrollLock(area, () => press.current?.grabbed ?? false);
+
+  const latest = useEffectEvent(() => handling);
+  useEffect(() => {
+    const element = area.current;
+    if (!element) return;
+    element.onpointerdown = (down) => {
+      if (press.current?.held || down.button !== 0) return;
+      press.current = followPress(down, element.getBoundingClientRect().left, () => latest());
+    };
+    return () => press.current?.end();
+  }, []);
+
+  const touchAction = handling.scrollsPast ? 'pan-y' : 'none';
+  return (
+    <div ref={area} style={{ touchAction, userSelect: 'none' }}>
+      {children}
+    </div>
+  );
+}
+
+interface Press {
+  held: boolean;
+  /** Stays true after the lift, since the touch's own last event comes later still. */
+  grabbed: boolean;
+  end(): void;
+}
+
+function followPress(down: PointerEvent, areaLeft: number, handling: () => DragHandling): Press {
+  const listening = new AbortController();
+  const press = { held: true, grabbed: false, end };
+  const fingerOf = ({ clientX }: PointerEvent) => ({ x: clientX - areaLeft, absoluteX: clientX });
+
+  function grab(event: PointerEvent) {
+    press.grabbed = true;
+    handling().onGrab(fingerOf(event));
+  }
+
+  function end() {
+    if (press.held && press.grabbed) handling().onRelease();
+    press.held = false;
+    listening.abort();
+  }
+
+  function on(type: `pointer${'move' | 'up' | 'cancel'}`, act: (event: PointerEvent) => void) {
+    const listener = (event: PointerEvent) => event.pointerId === down.pointerId && act(event);
+    addEventListener(type, listener, { capture: true, signal: listening.signal });
+  }
+
+  on('pointermove', (move) => {
+    // React would search the whole tree for a handler, twice.
+    move.stopPropagation();
+    const across = Math.abs(move.clientX - down.clientX);
+    // A context menu swallows the mouse button's release.
+    if (move.buttons === 0) end();
+    else if (press.grabbed) handling().onMove(fingerOf(move));
+    else if (across > Math.max(SLOP, Math.abs(move.clientY - down.clientY) / 2)) grab(move);
+  });
+  on('pointerup', (up) => {
+    const tapped = Math.hypot(up.clientX - down.clientX, up.clientY - down.clientY) <= SLOP;
+    if (tapped && !press.grabbed) grab(up);
+    end();
+  });
+  on('pointercancel', end);
+
+  if (!handling().scrollsPast) grab(down);
+  return press;
+}

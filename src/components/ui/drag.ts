@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+/** How far a finger goes sideways before it drags an area that can be scrolled past. */
+export const SLOP = 6;
+
+export interface Finger {
+  /** Where it is along the area. */
+  x: number;
+  /** Where it is on the screen. */
+  absoluteX: number;
+}
+
+export interface DragHandling {
+  /** Names the gesture for tests. */
+  name: string;
+  /** Waits for a tap or a sideways move, and leaves a finger that goes up or down to scroll. */
+  scrollsPast?: boolean;
+  onGrab: (finger: Finger) => void;
+  onMove: (finger: Finger) => void;
+  /** Follows every grab, also one that the system cuts short. */
+  onRelease: () => void;
+}
+
+export interface DragAreaProps extends DragHandling {
+  children: ReactNode;
+}
