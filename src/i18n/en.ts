@@ -63,6 +63,10 @@ export const en = {
     oversized: 'The file is over 5 MB. It has been kept, so tell your teacher.',
     newerFormat: 'It was saved by a newer version. Update this app to open it.',
   },
+  unlisted: {
+    title: 'Your projects could not be read',
+    text: 'Nothing has been deleted. Close the app and open it again. If that does not help, tell your teacher.',
+  },
   editor: {
     undo: 'Undo',
     redo: 'Redo',

@@ -66,6 +66,10 @@ export const zhHans: Translation = {
     oversized: '文件大于 5 MB。文件还保留着，请告诉老师。',
     newerFormat: '它是用新版本保存的，请升级应用后再打开。',
   },
+  unlisted: {
+    title: '无法读取你的项目',
+    text: '项目没有被删除。请关闭应用后重新打开；如果还是不行，请告诉老师。',
+  },
   editor: {
     undo: '撤销',
     redo: '重做',

@@ -66,6 +66,10 @@ export const zhHant: Translation = {
     oversized: '檔案超過 5 MB。檔案仍然保留著，請告訴老師。',
     newerFormat: '這是用較新的版本儲存的，請先更新 App。',
   },
+  unlisted: {
+    title: '無法讀取你的專案',
+    text: '專案沒有被刪除。請關閉 App 再重新開啟；如果還是不行，請告訴老師。',
+  },
   editor: {
     undo: '復原',
     redo: '重做',

@@ -9,19 +9,24 @@ interface ProjectsState {
   /** Newest first. */
   projects: readonly Project[];
   unopened: readonly UnopenedProject[];
+  unlisted: boolean;
 }
 
-export const useProjectsStore = create<ProjectsState>(() => ({ projects: [], unopened: [] }));
+export const useProjectsStore = create<ProjectsState>(() => ({
+  projects: [],
+  unopened: [],
+  unlisted: false,
+}));
 
 export function findProject({ projects }: ProjectsState, id: string | null): Project | undefined {
   return projects.find((project) => project.id === id);
 }
 
-export function listProjects({ projects, unopened }: ProjectsState) {
+export function listProjects({ projects, unopened, unlisted }: ProjectsState) {
   const newestFirst = [...projects].sort(
     (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   );
-  useProjectsStore.setState({ projects: newestFirst, unopened });
+  useProjectsStore.setState({ projects: newestFirst, unopened, unlisted });
 }
 
 /** Stores a new or edited project, as edited just now. */

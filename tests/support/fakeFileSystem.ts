@@ -13,6 +13,7 @@ export const disk = (globalThis.fakeDisk ??= {
   folders: new Set(),
   /** While true, a write stops half-way and throws. */
   full: false,
+  unlistable: false,
   /** The app is killed after this many more changes: every later one throws and has no effect. */
   changesBeforeKill: Infinity,
 
@@ -21,6 +22,7 @@ export const disk = (globalThis.fakeDisk ??= {
     this.files = new Map(Object.entries(files));
     this.folders = new Set();
     this.full = false;
+    this.unlistable = false;
     this.changesBeforeKill = Infinity;
   },
 });
@@ -71,6 +73,7 @@ export class Directory extends Entry {
   }
 
   list() {
+    if (disk.unlistable) throw new Error('No access');
     this.mustExist();
     const paths = [...disk.files.keys()].filter((path) => folderOf(path) === this.path);
     return paths.map((path) => new File(ROOT, path));

@@ -70,5 +70,6 @@ export function SpeedArrow({ motor, speed }: { motor: Motor; speed: number }) {
 const styles = StyleSheet.create({
   wheel: { alignItems: 'center', justifyContent: 'center' },
   spokes: { position: 'absolute', height: 2 },
+  // In a browser only a positioned element is drawn over the spokes.
   rim: { position: 'relative' },
 });

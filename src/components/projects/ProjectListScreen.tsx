@@ -17,6 +17,8 @@ export function ProjectListScreen() {
   const { width, gutter, narrow, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const projects = useProjectsStore((state) => state.projects);
+  const unlisted = useProjectsStore((state) => state.unlisted);
+  const noProjects = projects.length === 0 && !unlisted;
   const columns = Math.max(1, Math.floor(width / (CARD_MIN_WIDTH * panelScale)));
 
   const newProject = (
@@ -48,13 +50,19 @@ export function ProjectListScreen() {
         ListHeaderComponent={
           <View style={[styles.cell, styles.header]}>
             <UnopenedProjects />
-            {projects.length > 0 && <View style={!narrow && styles.start}>{newProject}</View>}
+            {!noProjects && <View style={!narrow && styles.start}>{newProject}</View>}
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon="robot" title={t('projects.emptyTitle')} text={t('projects.emptyText')}>
-            {newProject}
-          </EmptyState>
+          noProjects ? (
+            <EmptyState
+              icon="robot"
+              title={t('projects.emptyTitle')}
+              text={t('projects.emptyText')}
+            >
+              {newProject}
+            </EmptyState>
+          ) : null
         }
       />
     </SheetHost>

@@ -5,6 +5,10 @@ import { useProjectsStore } from '@/store/projects';
 export function UnopenedProjects() {
   const { t } = useTranslation();
   const unopened = useProjectsStore((state) => state.unopened);
+  const unlisted = useProjectsStore((state) => state.unlisted);
+  if (unlisted)
+    return <Message tone="warning" title={t('unlisted.title')} text={t('unlisted.text')} />;
+
   const reasons = unopened.map(({ reason }) => reason);
   return [...new Set(reasons)].map((reason) => (
     <Message

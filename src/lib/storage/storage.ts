@@ -22,6 +22,8 @@ export interface UnopenedProject {
 interface LoadedProjects {
   projects: Project[];
   unopened: UnopenedProject[];
+  /** The folder itself could not be read, so an empty list does not mean that there are none. */
+  unlisted: boolean;
 }
 
 export interface Storage {
@@ -73,7 +75,7 @@ export function createStorage(options: WriteQueueOptions & { files: FileStore })
   async function loadProjects(): Promise<LoadedProjects> {
     const contents = await files.readFolder(PROJECTS_FOLDER);
     const ids = [...contents.keys()].flatMap((path) => PROJECT_COPY.exec(path)?.[1] ?? []);
-    const loaded: LoadedProjects = { projects: [], unopened: [] };
+    const loaded: LoadedProjects = { projects: [], unopened: [], unlisted: false };
     for (const id of new Set(ids)) {
       const { newest, problem } = fileOf(id).openFrom(contents);
       if (problem) {
@@ -91,7 +93,7 @@ export function createStorage(options: WriteQueueOptions & { files: FileStore })
     async load() {
       const [settings, projects] = await Promise.all([
         loadSettings().catch(reportAndUse(DEFAULT_SETTINGS)),
-        loadProjects().catch(reportAndUse({ projects: [], unopened: [] })),
+        loadProjects().catch(reportAndUse({ projects: [], unopened: [], unlisted: true })),
       ]);
       return { settings, ...projects };
     },

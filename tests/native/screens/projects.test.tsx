@@ -1,4 +1,5 @@
 import { disk, forceQuitAndReopen, launch, on, pressAndroidBack, wait } from './device';
+import { killApp, startApp } from './appProcess';
 import { en } from '@/i18n/en';
 import { motor, project } from '../../support/projects';
 import { storedFiles } from '../../support/storedFiles';
@@ -91,6 +92,15 @@ test('projects that cannot be opened are reported and kept, and the others open'
   await press('project-card');
   expect(frameSeconds()).toEqual([1]);
   expect(Object.fromEntries(disk.files)).toEqual(files);
+});
+
+test('a folder that cannot be read is reported, and not shown as empty', async () => {
+  await launch({ projects: [editedOn(10, 'Arm')] });
+  await killApp();
+  disk.unlistable = true;
+  await startApp();
+  sees(en.unlisted.title);
+  seesNo(en.projects.emptyTitle);
 });
 
 test('a full disk shows a banner, and the edit is saved once there is room', async () => {
