@@ -18,11 +18,15 @@ async function pointAt(page, degrees, port = 'S1') {
   return { x: x + THUMB / 2 + ((width - THUMB) * degrees) / 180, y: y + height / 2 };
 }
 
-test('a tap on the track sets the angle, and the thumb goes there', async ({ page }) => {
+test('a tap on the track sets the angle, and takes the thumb and the focus there', async ({
+  page,
+}) => {
   await openSliders(page);
+  await angle(page, 'S2').tap();
   const point = await pointAt(page, 45);
   await page.touchscreen.tap(point.x, point.y);
   await expect(angle(page)).toHaveValue('45');
+  await expect(slider(page)).toBeFocused();
   const thumb = slider(page).locator('> :last-child');
   await expect.poll(async () => (await centreOf(thumb)).x).toBeCloseTo(point.x, -1);
 });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Draft } from '@/components/ui/useDraft';
+import { useDraftPart, type Draft } from '@/components/ui/useDraft';
 import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
 import { servosOf, type Frame, type Motor } from '@/lib/project/model';
 import { useConnected } from '@/store/connection';
@@ -31,14 +31,11 @@ export function FollowToggle({ motors, draft }: { motors: readonly Motor[]; draf
   const following = useMotion('follow');
   useEndMotionOnClose('follow');
 
-  useEffect(
-    () =>
-      draft.store.subscribe((frame) => {
-        // Asked afresh, so that a move just after Stop cannot start the robot again.
-        if (isRunning('follow')) player.follow(motors, frame);
-      }),
-    [motors, draft],
-  );
+  // From what is drawn, since the draft passes through half-typed numbers that must not be sent.
+  const frame = useDraftPart(draft, (whole) => whole);
+  useEffect(() => {
+    if (isRunning('follow')) player.follow(motors, frame);
+  }, [motors, frame]);
 
   return (
     <Row wrap style={styles.follow}>
@@ -47,9 +44,7 @@ export function FollowToggle({ motors, draft }: { motors: readonly Motor[]; draf
           text={t('frame.follow')}
           value={following}
           disabled={!connected}
-          onChange={(on) =>
-            on ? player.follow(motors, draft.store.getState()) : endMotion('follow')
-          }
+          onChange={(on) => (on ? player.follow(motors, frame) : endMotion('follow'))}
         />
       )}
       {!connected && (

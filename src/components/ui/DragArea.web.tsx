@@ -66,7 +66,11 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
   });
   on('pointerup', (up) => {
     const tapped = Math.hypot(up.clientX - down.clientX, up.clientY - down.clientY) <= SLOP;
-    if (tapped && !press.grabbed) grab(up);
+    // A tap does not count as grabbed, so the browser still moves the focus for it.
+    if (tapped && !press.grabbed) {
+      handling().onGrab(fingerOf(up));
+      handling().onRelease();
+    }
     end();
   });
   on('pointercancel', end);

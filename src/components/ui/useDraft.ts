@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
@@ -38,16 +38,11 @@ export function useDraft<Value>(initial: Value): Draft<Value> {
  */
 export function useDraftPart<Value, Part>({ store }: Draft<Value>, partOf: (value: Value) => Part) {
   const [part, setPart] = useState(() => partOf(store.getState()));
-  const select = useEffectEvent(partOf);
-  useEffect(
+  useEffect(() => {
+    const show = (next: Part) => setPart((shown) => (shallow(shown, next) ? shown : next));
     // At once too, since the draft may have moved on while a transition was rendering.
-    () =>
-      store.subscribe((value) => select(value), setPart, {
-        equalityFn: shallow,
-        fireImmediately: true,
-      }),
-    [store],
-  );
+    return store.subscribe(partOf, show, { equalityFn: shallow, fireImmediately: true });
+  }, [store, partOf]);
   return part;
 }
 

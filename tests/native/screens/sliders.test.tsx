@@ -16,6 +16,7 @@ import {
   sees,
   seesNo,
   sliderFor,
+  type,
 } from './student';
 
 const SLIDER = sliderFor(angleOf('S1'));
@@ -70,4 +71,19 @@ test('a following robot ends where the finger lifted, and stays there after Stop
   await slide(137, 60);
   await wait(200);
   expect(robot.lines).toEqual(['STOP']);
+});
+
+test.each([
+  ['a slider', ({ slide }) => slide(150), ['S,S1,150']],
+  ['Save', () => press(en.common.save), ['STOP']],
+  ['Cancel', () => press(en.common.cancel, en.draft.discard), ['STOP']],
+])('a following robot is not sent a half-typed angle by %s', async (_, act, lines) => {
+  const sheet = await openSlider();
+  await press(en.frame.follow);
+  await wait(200);
+  sheet.robot.lines.length = 0;
+  type(angleOf('S1'), '25');
+  await act(sheet);
+  await wait(200);
+  expect(sheet.robot.lines).toEqual(lines);
 });
