@@ -1,10 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { i18n } from '.';
-import { en } from './en';
 import { formatDateTime } from './format';
 import { systemLanguage } from './languages';
-import { zhHans } from './zh-Hans';
-import { zhHant } from './zh-Hant';
+import { en, zhHans, zhHant } from './strings';
 
 function flatten(strings, prefix = '') {
   return Object.entries(strings).flatMap(([key, value]) =>

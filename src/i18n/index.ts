@@ -1,9 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
 import type { Language } from './languages';
-import { zhHans } from './zh-Hans';
-import { zhHant } from './zh-Hant';
+import { en, zhHans, zhHant } from './strings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

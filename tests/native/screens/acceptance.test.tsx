@@ -1,9 +1,8 @@
 import { forceQuitAndReopen, happen, launch, wait } from './device';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { en } from '@/i18n/en';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import { zhHans } from '@/i18n/zh-Hans';
+import { en, zhHans } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import {
   angleOf,

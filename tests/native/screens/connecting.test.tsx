@@ -1,7 +1,7 @@
 import { happen, launch, on, setAppState, storedFile, wait } from './device';
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { createFakeRobot } from '../../support/fakeRobot';
 import { motor, project } from '../../support/projects';
 import {

@@ -1,5 +1,5 @@
 import { disk, happen, launch, storedFile, wait } from './device';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import { control, frameSeconds, openWithRobot, press, sees } from './student';
 

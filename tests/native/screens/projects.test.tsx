@@ -1,6 +1,6 @@
 import { disk, forceQuitAndReopen, launch, on, pressAndroidBack, wait } from './device';
 import { killApp, startApp } from './appProcess';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import { storedFiles } from '../../support/storedFiles';
 import {

@@ -1,8 +1,6 @@
 import { forceQuitAndReopen, launch, setAppState, setSystemLanguages, wait } from './device';
-import { en } from '@/i18n/en';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import { zhHans } from '@/i18n/zh-Hans';
-import { zhHant } from '@/i18n/zh-Hant';
+import { en, zhHans, zhHant } from '@/i18n/strings';
 import { expo } from '../../../app.json';
 import { motor, project } from '../../support/projects';
 import { connect, control, labelsOf, press, say, sees, status } from './student';

@@ -1,6 +1,6 @@
 import { happen, on, pressAndroidBack, wait } from './device';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import {
   angleOf,

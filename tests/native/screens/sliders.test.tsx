@@ -1,7 +1,7 @@
 import { happen, wait } from './device';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import {
   angleOf,

@@ -1,5 +1,5 @@
 import { PHONE, storedFile, wait } from './device';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/strings';
 import { largeProject, motor, project } from '../../support/projects';
 import {
   angleOf,
