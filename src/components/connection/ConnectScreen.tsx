@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Page } from '@/components/ui/Page';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { Page } from '@/components/ui/layout/Page';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { connection, useConnected, useConnectionStore } from '@/store/connection';
 import { space } from '@/theme/metrics';
 import { ConnectedRobot } from './ConnectedRobot';

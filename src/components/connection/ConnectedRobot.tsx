@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StopButton } from '@/components/shell/StopButton';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Dot } from '@/components/ui/Dot';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Dot } from '@/components/ui/text/Dot';
+import { Text } from '@/components/ui/text/Text';
 import { connection, useConnectionStore } from '@/store/connection';
 import { useColors } from '@/theme/colors';
 import { robotName } from './robotName';

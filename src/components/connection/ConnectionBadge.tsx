@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Dot } from '@/components/ui/Dot';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Touch } from '@/components/ui/buttons/Touch';
+import { Dot } from '@/components/ui/text/Dot';
+import { Text } from '@/components/ui/text/Text';
 import type { ConnectionStatus } from '@/lib/link/connectionState';
 import { useConnectionStore } from '@/store/connection';
 import { useColors, type ColorName } from '@/theme/colors';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Touch } from '@/components/ui/buttons/Touch';
+import { Row } from '@/components/ui/layout/Row';
+import { Text } from '@/components/ui/text/Text';
 import type { FoundDevice } from '@/lib/link/connectionState';
 import { useConnectionStore } from '@/store/connection';
 import { useSettingsStore } from '@/store/settings';

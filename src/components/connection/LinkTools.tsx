@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Hint } from '@/components/ui/Hint';
-import { Row } from '@/components/ui/Row';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Hint } from '@/components/ui/text/Hint';
 import { connection } from '@/store/connection';
 import { MessageList } from './MessageList';
 

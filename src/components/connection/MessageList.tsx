@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 import { connection } from '@/store/connection';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';

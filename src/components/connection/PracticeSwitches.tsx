@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
+import { Button } from '@/components/ui/buttons/Button';
+import { Toggle } from '@/components/ui/fields/Toggle';
+import { Card } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Text } from '@/components/ui/text/Text';
 import { practiceRobot, useConnectionStore } from '@/store/connection';
 import { space } from '@/theme/metrics';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { Message, type MessageAction } from '@/components/ui/Message';
+import { Message, type MessageAction } from '@/components/ui/text/Message';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 import type { LinkProblem } from '@/lib/link/connectionState';
 import { connection, useConnected } from '@/store/connection';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
+import { Button } from '@/components/ui/buttons/Button';
+import { Toggle } from '@/components/ui/fields/Toggle';
+import { Card } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
+import { Text } from '@/components/ui/text/Text';
 import { connection, useConnectionStore } from '@/store/connection';
 import { space } from '@/theme/metrics';
 import { DeviceRow } from './DeviceRow';

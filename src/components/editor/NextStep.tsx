@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Row } from '@/components/ui/layout/Row';
+import { Text } from '@/components/ui/text/Text';
 import { movesAnything } from '@/lib/motion/frameSummary';
 import type { Timeline } from '@/lib/motion/timeline';
 import { MAX_FRAMES } from '@/lib/project/model';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { useKeyPress } from '@/components/ui/keyboard';
+import { Button } from '@/components/ui/buttons/Button';
+import { useKeyPress } from '@/components/ui/keys/keyboard';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 import type { Direction } from '@/lib/project/history';
 import { travel, useEditorStore } from '@/store/editor';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NumberField } from '@/components/ui/NumberField';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { useDraftPart, type Draft } from '@/components/ui/useDraft';
+import { NumberField } from '@/components/ui/fields/NumberField';
+import { TextField } from '@/components/ui/fields/TextField';
+import { Row } from '@/components/ui/layout/Row';
+import { useDraftPart, type Draft } from '@/components/ui/sheets/useDraft';
+import { Text } from '@/components/ui/text/Text';
 import { DURATION_MS, NOTE_LENGTH, type Frame } from '@/lib/project/model';
 import { space } from '@/theme/metrics';
 

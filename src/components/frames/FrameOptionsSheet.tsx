@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MenuItem } from '@/components/ui/MenuItem';
-import { Sheet } from '@/components/ui/Sheet';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { MenuItem } from '@/components/ui/buttons/MenuItem';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { SHORTEST_SMOOTHABLE_MS, smoothFrame } from '@/lib/motion/smooth';
 import { timelineOf } from '@/lib/motion/timeline';
 import { deleteFrame, duplicateFrame } from '@/lib/project/frameEdits';

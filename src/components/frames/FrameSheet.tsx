@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DraftSheet } from '@/components/ui/DraftSheet';
-import { Hint } from '@/components/ui/Hint';
-import { textFault } from '@/components/ui/TextField';
-import { useDraft, useDraftPart } from '@/components/ui/useDraft';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { textFault } from '@/components/ui/fields/TextField';
+import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
+import { useDraft, useDraftPart } from '@/components/ui/sheets/useDraft';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { Hint } from '@/components/ui/text/Hint';
 import { findRush } from '@/lib/motion/servoSpeed';
 import { timelineOf, valueAfter } from '@/lib/motion/timeline';
 import { replaceFrame, saveFrame } from '@/lib/project/frameEdits';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Hint } from '@/components/ui/Hint';
-import { Row } from '@/components/ui/Row';
-import { Toggle } from '@/components/ui/Toggle';
-import { useDraftPart, type Draft } from '@/components/ui/useDraft';
+import { Button } from '@/components/ui/buttons/Button';
+import { Toggle } from '@/components/ui/fields/Toggle';
+import { Row } from '@/components/ui/layout/Row';
+import { useDraftPart, type Draft } from '@/components/ui/sheets/useDraft';
+import { Hint } from '@/components/ui/text/Hint';
 import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
 import { servosOf, type Frame, type Motor } from '@/lib/project/model';
 import { useConnected } from '@/store/connection';

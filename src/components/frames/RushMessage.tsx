@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Message } from '@/components/ui/Message';
-import { useDraftPart, type Draft } from '@/components/ui/useDraft';
+import { useDraftPart, type Draft } from '@/components/ui/sheets/useDraft';
+import { Message } from '@/components/ui/text/Message';
 import { formatSeconds } from '@/i18n/format';
 import type { Rush } from '@/lib/motion/servoSpeed';
 import type { Frame } from '@/lib/project/model';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Touch } from '@/components/ui/buttons/Touch';
+import { Row } from '@/components/ui/layout/Row';
+import { Icon } from '@/components/ui/text/Icon';
+import { Text } from '@/components/ui/text/Text';
 import { valueAt, type Timeline } from '@/lib/motion/timeline';
 import type { Motor } from '@/lib/project/model';
 import { usePlayhead } from '@/store/playhead';

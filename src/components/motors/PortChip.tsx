@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Dot } from '@/components/ui/Dot';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { Row } from '@/components/ui/layout/Row';
+import { Dot } from '@/components/ui/text/Dot';
+import { Text } from '@/components/ui/text/Text';
 import type { Port } from '@/lib/kit';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';

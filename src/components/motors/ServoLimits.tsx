@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldWarning } from '@/components/ui/FieldWarning';
-import { Hint } from '@/components/ui/Hint';
-import { NumberField } from '@/components/ui/NumberField';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import type { Typing } from '@/components/ui/useDraft';
+import { FieldWarning } from '@/components/ui/fields/FieldWarning';
+import { NumberField } from '@/components/ui/fields/NumberField';
+import { Row } from '@/components/ui/layout/Row';
+import type { Typing } from '@/components/ui/sheets/useDraft';
+import { Hint } from '@/components/ui/text/Hint';
+import { Text } from '@/components/ui/text/Text';
 import { ANGLE, rangeOf, type Motor, type Project } from '@/lib/project/model';
 import { countClampedFrames, hasValidLimits, tidyMotor } from '@/lib/project/motorEdits';
 import { space } from '@/theme/metrics';

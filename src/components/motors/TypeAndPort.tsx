@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/components/ui/Choice';
-import { FieldWarning } from '@/components/ui/FieldWarning';
+import { Choice } from '@/components/ui/fields/Choice';
+import { FieldWarning } from '@/components/ui/fields/FieldWarning';
 import type { MotorType, Port } from '@/lib/kit';
 import type { Motor, Project } from '@/lib/project/model';
 import { freePorts, MOTOR_TYPES } from '@/lib/project/motorEdits';

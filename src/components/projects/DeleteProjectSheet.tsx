@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { Button } from '@/components/ui/buttons/Button';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { Text } from '@/components/ui/text/Text';
 import type { Project } from '@/lib/project/model';
 import { deleteProject } from '@/store/projects';
 

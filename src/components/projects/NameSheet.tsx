@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { DraftSheet } from '@/components/ui/DraftSheet';
-import { TextField } from '@/components/ui/TextField';
-import { useDraft } from '@/components/ui/useDraft';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { TextField } from '@/components/ui/fields/TextField';
+import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
+import { useDraft } from '@/components/ui/sheets/useDraft';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { NAME_LENGTH } from '@/lib/project/model';
 import { textProblem } from '@/lib/project/typedText';
 

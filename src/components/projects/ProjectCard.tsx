@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { Button } from '@/components/ui/buttons/Button';
+import { Touch } from '@/components/ui/buttons/Touch';
+import { Card } from '@/components/ui/layout/Card';
+import { Text } from '@/components/ui/text/Text';
 import { formatDateTime } from '@/i18n/format';
 import type { Project } from '@/lib/project/model';
 import { space, TARGET } from '@/theme/metrics';

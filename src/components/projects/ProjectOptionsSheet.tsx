@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MenuItem } from '@/components/ui/MenuItem';
-import { Sheet } from '@/components/ui/Sheet';
-import { useGoBack } from '@/components/ui/useGoBack';
+import { MenuItem } from '@/components/ui/buttons/MenuItem';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import type { Project } from '@/lib/project/model';
 import { copyProject } from '@/store/projects';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Message } from '@/components/ui/Message';
+import { Message } from '@/components/ui/text/Message';
 import { useProjectsStore } from '@/store/projects';
 
 export function UnopenedProjects() {

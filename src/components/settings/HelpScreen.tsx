@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Card } from '@/components/ui/Card';
-import { Page } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Page } from '@/components/ui/layout/Page';
+import { Text } from '@/components/ui/text/Text';
 
 export const HELP_TOPICS = ['ports', 'frames', 'connecting', 'trouble'] as const;
 

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/text/EmptyState';
 import { startApp, useLifecycleStore } from '@/store/lifecycle';
 import { useColors } from '@/theme/colors';
 import { FONT_FILES } from '@/theme/fonts';

@@ -1,9 +1,9 @@
 import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Page } from '@/components/ui/Page';
+import { Button } from '@/components/ui/buttons/Button';
+import { Page } from '@/components/ui/layout/Page';
+import { EmptyState } from '@/components/ui/text/EmptyState';
 import { surviveError } from '@/store/lifecycle';
 
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Page } from '@/components/ui/Page';
+import { Button } from '@/components/ui/buttons/Button';
+import { Page } from '@/components/ui/layout/Page';
+import { EmptyState } from '@/components/ui/text/EmptyState';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useTouchScrollLock } from '@/components/ui/useTouchScrollLock';
+import { useTouchScrollLock } from '@/components/ui/drag/useTouchScrollLock';
 import { reorderFrame } from '@/store/editor';
 import { boundsOf } from './cardLayout';
 import { FrameCard, openFrameMenu, type FrameCardProps } from './FrameCard';

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AddSlot } from '@/components/ui/AddSlot';
+import { AddSlot } from '@/components/ui/buttons/AddSlot';
 import type { Timeline } from '@/lib/motion/timeline';
 import { addFrame } from '@/lib/project/frameEdits';
 import { MAX_FRAMES } from '@/lib/project/model';

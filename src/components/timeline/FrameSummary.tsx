@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
-import { Dot } from '@/components/ui/Dot';
-import { Text } from '@/components/ui/Text';
+import { Dot } from '@/components/ui/text/Dot';
+import { Text } from '@/components/ui/text/Text';
 import type { MotorSummary } from '@/lib/motion/frameSummary';
 import { PORT_COLORS } from '@/theme/colors';
 import { space } from '@/theme/metrics';

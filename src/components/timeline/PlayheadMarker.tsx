@@ -5,7 +5,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
-import { GLIDING } from '@/components/ui/gliding';
+import { GLIDING } from '@/components/ui/drag/gliding';
 import { useLivePlayhead } from '@/hooks/useLivePlayhead';
 import { frameIndexAt } from '@/lib/motion/timeline';
 import { usePlayhead } from '@/store/playhead';

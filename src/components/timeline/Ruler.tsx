@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { adjustableProps } from '@/components/ui/adjustable';
-import type { Finger } from '@/components/ui/drag';
-import { DragArea } from '@/components/ui/DragArea';
-import { Text } from '@/components/ui/Text';
+import { adjustableProps } from '@/components/ui/drag/adjustable';
+import type { Finger } from '@/components/ui/drag/drag';
+import { DragArea } from '@/components/ui/drag/DragArea';
+import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
 import { startOf, type Timeline } from '@/lib/motion/timeline';
 import { DURATION_MS } from '@/lib/project/model';

@@ -1,5 +1,5 @@
 import type { ScrollView } from 'react-native';
-import type { Finger } from '@/components/ui/drag';
+import type { Finger } from '@/components/ui/drag/drag';
 import { clamp } from '@/lib/range';
 
 /** A finger this near an end of the strip scrolls it, faster the nearer it is. */

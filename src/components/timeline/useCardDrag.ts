@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { Finger } from '@/components/ui/drag';
+import type { Finger } from '@/components/ui/drag/drag';
 import { boundsOf, cardAt, type CardLayout } from './cardLayout';
 import type { StripScroller } from './stripScroller';
 

@@ -29,8 +29,8 @@ jest.mock('@/components/timeline/FrameCard', () => {
   return actual;
 });
 
-jest.mock('@/components/ui/NumberField', () => {
-  const actual = jest.requireActual('@/components/ui/NumberField');
+jest.mock('@/components/ui/fields/NumberField', () => {
+  const actual = jest.requireActual('@/components/ui/fields/NumberField');
   return {
     NumberField(props) {
       mockFieldRendered(props.label);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET } from '@/theme/metrics';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
 import { Touch } from './Touch';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useColors, type ColorName } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/metrics';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
 import { Touch, type TouchProps } from './Touch';
 
 const LOOKS = {

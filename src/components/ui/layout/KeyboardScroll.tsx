@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '@/theme/metrics';
-import { FocusWatcher } from './Input';
+import { FocusWatcher } from '../fields/Input';
 
 /** Scrolls its focused input back into view when the keyboard takes its room. */
 export function KeyboardScroll({ children }: { children: ReactNode }) {

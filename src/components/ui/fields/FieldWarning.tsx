@@ -1,5 +1,5 @@
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { Text } from '../text/Text';
+import { useAnnouncement } from '../text/useAnnouncement';
 
 export function FieldWarning({ text }: { text: string }) {
   useAnnouncement(text);

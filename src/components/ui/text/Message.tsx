@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors, type ColorName } from '@/theme/colors';
 import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
-import { Button } from './Button';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout/Row';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Row';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 

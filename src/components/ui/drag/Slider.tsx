@@ -5,12 +5,12 @@ import { fitToRange, type Range } from '@/lib/range';
 import { createThrottle } from '@/lib/throttle';
 import { useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
+import { Row } from '../layout/Row';
+import { Text } from '../text/Text';
 import { adjustableProps } from './adjustable';
 import type { Finger } from './drag';
 import { DragArea } from './DragArea';
 import { GLIDING } from './gliding';
-import { Row } from './Row';
-import { Text } from './Text';
 
 const THUMB = 28;
 const TRACK = 6;

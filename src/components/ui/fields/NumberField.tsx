@@ -6,12 +6,12 @@ import { fitToRange, type Range } from '@/lib/range';
 import { useColors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
+import { RepeatButton } from '../buttons/RepeatButton';
+import { Row } from '../layout/Row';
+import type { Typing } from '../sheets/useDraft';
+import { Text } from '../text/Text';
 import { FieldWarning } from './FieldWarning';
 import { Input } from './Input';
-import { RepeatButton } from './RepeatButton';
-import { Row } from './Row';
-import { Text } from './Text';
-import type { Typing } from './useDraft';
 
 interface Props {
   label: string;

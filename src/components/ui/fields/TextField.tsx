@@ -5,9 +5,9 @@ import type { TextLength } from '@/lib/project/model';
 import { textProblem } from '@/lib/project/typedText';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { Text } from '../text/Text';
 import { FieldWarning } from './FieldWarning';
 import { Input } from './Input';
-import { Text } from './Text';
 
 interface Props extends TextInputProps {
   label: string;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
-import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touch } from '../buttons/Touch';
+import { Text } from '../text/Text';
 
 interface Props {
   text: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
-import { Button } from './Button';
-import { Hint } from './Hint';
-import { Row } from './Row';
-import { Text } from './Text';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout/Row';
+import { Hint } from '../text/Hint';
+import { Text } from '../text/Text';
 
 interface Props<Value> {
   label: string;

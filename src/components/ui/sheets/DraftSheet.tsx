@@ -2,15 +2,15 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout/Row';
+import { Message } from '../text/Message';
+import { Text } from '../text/Text';
+import { useAnnouncement } from '../text/useAnnouncement';
 import { guardBrowserExits } from './browserExits';
-import { Button } from './Button';
-import { Message } from './Message';
-import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
-import { useGoBack } from './useGoBack';
 import type { Draft } from './useDraft';
+import { useGoBack } from './useGoBack';
 
 interface Props<Value> extends Pick<SheetProps, 'title' | 'size' | 'pinned' | 'children'> {
   draft: Draft<Value>;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { IconName } from '../text/Icon';
 import { Button } from './Button';
-import type { IconName } from './Icon';
 
 const REPEAT_AFTER_MS = 400;
 const REPEAT_EVERY_MS = 60;

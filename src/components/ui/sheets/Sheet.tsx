@@ -4,12 +4,12 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/theme/colors';
 import { radius, space, useWindowShape } from '@/theme/metrics';
-import { Button } from './Button';
-import { KEEP_FOCUS, useFocusWhileOpen, useKeyPress } from './keyboard';
-import { KeyboardScroll } from './KeyboardScroll';
-import { Row } from './Row';
-import { isStrayTap } from './strayTap';
-import { PanelText, Text } from './Text';
+import { Button } from '../buttons/Button';
+import { isStrayTap } from '../buttons/strayTap';
+import { KEEP_FOCUS, useFocusWhileOpen, useKeyPress } from '../keys/keyboard';
+import { KeyboardScroll } from '../layout/KeyboardScroll';
+import { Row } from '../layout/Row';
+import { PanelText, Text } from '../text/Text';
 
 const WIDTHS = { small: 440, medium: 680, large: 860 };
 

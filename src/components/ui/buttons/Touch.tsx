@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY } from '@/theme/metrics';
-import { spaceKeyProps } from './keyboard';
+import { spaceKeyProps } from '../keys/keyboard';
 import { isStrayTap } from './strayTap';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {

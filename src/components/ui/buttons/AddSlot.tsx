@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useColors } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/metrics';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
 import { Touch, type TouchProps } from './Touch';
 
 interface Props extends TouchProps {
