@@ -19,23 +19,13 @@ export const MAX_TEXT_SCALE = 2;
 /** Bars, tiles and cards stop growing sooner, so that the whole editor stays on the screen. */
 export const MAX_PANEL_TEXT_SCALE = 1.4;
 
+/** A window has exactly one of three shapes. A small tablet with large text counts as a phone. */
 export function useWindowShape() {
   const { width, height, fontScale } = useWindowDimensions();
   const panelScale = Math.min(Math.max(fontScale, 1), MAX_PANEL_TEXT_SCALE);
-  const narrow = width / panelScale < 700;
-  const short = height < 500;
-  return {
-    width,
-    height,
-    panelScale,
-    narrow,
-    short,
-    /** A tablet held sideways. */
-    roomy: width / panelScale >= 900,
-    /** A phone held upright. */
-    slim: narrow && !short,
-    /** A phone, upright or sideways, or a small tablet with large text. */
-    compact: narrow || short,
-    gutter: narrow || short ? space.sm : space.md,
-  };
+  const sidewaysPhone = height < 500;
+  const uprightPhone = !sidewaysPhone && width / panelScale < 700;
+  const tablet = !sidewaysPhone && !uprightPhone;
+  const gutter = tablet ? space.md : space.sm;
+  return { width, height, panelScale, tablet, uprightPhone, sidewaysPhone, gutter };
 }

@@ -23,7 +23,7 @@ const DOT_COLORS: Record<ConnectionStatus, ColorName> = {
 export function ConnectionBadge({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrow, roomy } = useWindowShape();
+  const { tablet } = useWindowShape();
   const state = useConnectionStore();
 
   const status = t(`status.${state.status}`);
@@ -37,18 +37,18 @@ export function ConnectionBadge({ disabled }: { disabled: boolean }) {
       onPress={() => router.navigate('/connect')}
       style={[
         styles.badge,
-        narrow && styles.narrow,
+        !tablet && styles.narrow,
         { backgroundColor: colors.card, borderColor: colors.border },
       ]}
     >
       <Dot color={colors[DOT_COLORS[state.status]]} />
       {name && (
-        <Text bold size={narrow ? 'small' : 'body'} numberOfLines={1} style={styles.words}>
-          {narrow ? shortName : name}
+        <Text bold size={tablet ? 'body' : 'small'} numberOfLines={1} style={styles.words}>
+          {tablet ? name : shortName}
         </Text>
       )}
-      {(!name || roomy) && (
-        <Text size="small" color="secondary" numberOfLines={2} style={!name && styles.words}>
+      {!name && (
+        <Text size="small" color="secondary" numberOfLines={2} style={styles.words}>
           {status}
         </Text>
       )}

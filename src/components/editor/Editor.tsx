@@ -21,7 +21,8 @@ const WIDE_TILE = 220;
 /** Motors above the timeline or, on a phone held sideways, beside it. */
 export function Editor() {
   const { id, loop, motors, frames } = useOpenProject();
-  const { width, height, short, slim, compact, gutter, panelScale } = useWindowShape();
+  const { width, height, sidewaysPhone, uprightPhone, tablet, gutter, panelScale } =
+    useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const timeline = timelineOf({ motors, frames });
 
@@ -31,7 +32,7 @@ export function Editor() {
   const timelineHeight = clamp(height * share, least, TIMELINE_HEIGHT.max);
   const paddingBottom = Math.max(bottom, gutter);
   const minHeight =
-    paddingBottom + (short ? least : timelineHeight + MOTORS_MIN_HEIGHT * panelScale);
+    paddingBottom + (sidewaysPhone ? least : timelineHeight + MOTORS_MIN_HEIGHT * panelScale);
 
   return (
     <PanelText>
@@ -40,19 +41,19 @@ export function Editor() {
         alwaysBounceVertical={false}
         contentContainerStyle={[
           styles.editor,
-          short && styles.sideways,
+          sidewaysPhone && styles.sideways,
           { minHeight, paddingBottom, paddingHorizontal: gutter },
         ]}
       >
         <View style={styles.motors}>
-          <MotorPanel projectId={id} timeline={timeline} tools={slim && <UndoButtons />} />
+          <MotorPanel projectId={id} timeline={timeline} tools={uprightPhone && <UndoButtons />} />
           <NextStep timeline={timeline} />
         </View>
         <Card
           style={[
             styles.timeline,
-            compact && styles.tight,
-            short ? styles.beside : { height: timelineHeight },
+            !tablet && styles.tight,
+            sidewaysPhone ? styles.beside : { height: timelineHeight },
           ]}
         >
           <Toolbar timeline={timeline} loop={loop} />

@@ -13,7 +13,7 @@ import { space, TARGET, useWindowShape } from '@/theme/metrics';
 /** Leads from an empty project to Play, and says why a control of the timeline is disabled. */
 export function NextStep({ timeline }: { timeline: Timeline }) {
   const { t } = useTranslation();
-  const { compact, panelScale } = useWindowShape();
+  const { tablet, panelScale } = useWindowShape();
   const connected = useConnected();
   const practice = useConnectionStore((state) => state.practice);
   const playing = useMotion('timeline');
@@ -31,7 +31,7 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
 
   const step = advice();
   const whyNoPlay = !connected ? 'needsRobot' : timeline.frames.length === 0 && 'needsFrame';
-  const size = compact ? 'small' : 'body';
+  const size = tablet ? 'body' : 'small';
   return (
     <Row wrap style={styles.row}>
       <View aria-live="polite" style={[styles.words, { flexBasis: 140 * panelScale }]}>
@@ -49,8 +49,8 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
       {!connected && (
         <Button
           testID="practice-robot"
-          icon={compact ? undefined : 'robot'}
-          label={t(compact ? 'practice.name' : 'practice.use')}
+          icon={tablet ? 'robot' : undefined}
+          label={t(tablet ? 'practice.use' : 'practice.name')}
           onPress={startPractising}
         />
       )}

@@ -16,7 +16,7 @@ import { space, useWindowShape } from '@/theme/metrics';
 
 export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean }) {
   const { t } = useTranslation();
-  const { compact } = useWindowShape();
+  const { tablet } = useWindowShape();
   const connected = useConnected();
 
   function goToStart() {
@@ -25,11 +25,11 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
   }
 
   return (
-    <Row wrap style={compact && styles.tight}>
+    <Row wrap style={!tablet && styles.tight}>
       <Button
         testID="connect"
         icon="bluetooth"
-        iconOnly={compact}
+        iconOnly={!tablet}
         label={t('connect.title')}
         onPress={() => router.navigate('/connect')}
       />
@@ -37,23 +37,23 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
         testID="play"
         look="primary"
         icon="play"
-        iconOnly={compact}
+        iconOnly={!tablet}
         label={t('editor.play')}
         disabled={!connected || timeline.frames.length === 0}
         onPress={() => player.play(timeline, { loop })}
       />
-      <StopButton testID="stop" icon="stop" iconOnly={compact} label={t('common.stop')} />
+      <StopButton testID="stop" icon="stop" iconOnly={!tablet} label={t('common.stop')} />
       <Button
         testID="loop"
         role="switch"
         aria-checked={loop}
         look={loop ? 'selected' : 'plain'}
         icon="loop"
-        iconOnly={compact}
+        iconOnly={!tablet}
         label={t('editor.loop')}
         onPress={() => edit(toggleLoop)}
       />
-      <Button icon="home" iconOnly={compact} label={t('editor.goToStart')} onPress={goToStart} />
+      <Button icon="home" iconOnly={!tablet} label={t('editor.goToStart')} onPress={goToStart} />
       <TimeReadout totalMs={timeline.totalMs} />
     </Row>
   );
@@ -62,10 +62,10 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
 /** Two short lines where that keeps it beside the buttons; otherwise one, which may go under them. */
 function TimeReadout({ totalMs }: { totalMs: number }) {
   const { t } = useTranslation();
-  const { roomy, compact, slim, panelScale } = useWindowShape();
+  const { tablet, uprightPhone, panelScale } = useWindowShape();
   const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
-  const size = compact ? 'small' : 'body';
-  const stacked = slim ? panelScale === 1 : !roomy;
+  const size = tablet ? 'body' : 'small';
+  const stacked = !uprightPhone || panelScale === 1;
   return (
     <View style={[styles.time, !stacked && styles.oneLine]}>
       <Text testID="elapsed" size={size} bold tabular color="primaryText">

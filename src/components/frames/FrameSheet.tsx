@@ -21,7 +21,7 @@ import { RushMessage } from './RushMessage';
 
 export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
   const { t } = useTranslation();
-  const { slim, compact } = useWindowShape();
+  const { uprightPhone, tablet } = useWindowShape();
   const close = useGoBack();
   const draft = useDraft(saved);
 
@@ -43,7 +43,7 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
   const rushMessage = rushed && <RushMessage draft={draft} rushIn={rushIn} />;
   // It comes and goes while a slider moves, so it must never push the sliders about: it has a slot
   // of its own above them or, where there is no room for that, it goes below them.
-  const advice = (!slim && rushMessage) || (
+  const advice = (!uprightPhone && rushMessage) || (
     <Hint text={t(project.motors.length ? 'frame.markHint' : 'frame.noMotors')} />
   );
   const follow = <FollowToggle motors={project.motors} draft={draft} />;
@@ -55,18 +55,18 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
       draft={draft}
       fault={noteFault}
       onSave={save}
-      pinned={slim && rushMessage}
+      pinned={uprightPhone && rushMessage}
       tools={
         <>
           <TestFrameButton
             onTest={() => player.testFrame(timelineWith(draft.settle().value), index)}
           />
-          {!slim && follow}
+          {!uprightPhone && follow}
         </>
       }
     >
       <DurationAndNote draft={draft} />
-      {!compact && <View style={styles.advice}>{advice}</View>}
+      {tablet && <View style={styles.advice}>{advice}</View>}
       <View>
         {project.motors.map((motor) => (
           <MotorControl
@@ -77,8 +77,8 @@ export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
           />
         ))}
       </View>
-      {slim && follow}
-      {compact && advice}
+      {uprightPhone && follow}
+      {!tablet && advice}
     </DraftSheet>
   );
 }

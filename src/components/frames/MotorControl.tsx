@@ -25,7 +25,7 @@ interface Props {
 export function MotorControl({ motor, previous, draft }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrow } = useWindowShape();
+  const { tablet } = useWindowShape();
   const value = useDraftPart(draft, (frame) => valueIn(frame, motor));
   const isServo = motor.type === 'servo';
   const shown = value.hold ? previous : value.target;
@@ -41,7 +41,7 @@ export function MotorControl({ motor, previous, draft }: Props) {
   const setTarget = (target: number) => change({ target, hold: false });
 
   const name = (
-    <View style={narrow ? styles.grow : styles.name}>
+    <View style={tablet ? styles.name : styles.grow}>
       <PortChip port={motor.port} />
       <Text bold numberOfLines={2}>
         {motor.label}
@@ -76,7 +76,7 @@ export function MotorControl({ motor, previous, draft }: Props) {
     <View style={[styles.control, { borderColor: colors.divider }]}>
       <Row style={styles.line}>
         {name}
-        {!narrow && slider}
+        {tablet && slider}
         <NumberField
           label={label}
           value={shown}
@@ -86,9 +86,9 @@ export function MotorControl({ motor, previous, draft }: Props) {
           onChange={setTarget}
         />
       </Row>
-      {narrow && <Row>{slider}</Row>}
+      {!tablet && <Row>{slider}</Row>}
       {!isServo && (
-        <View style={!narrow && styles.hold}>
+        <View style={tablet && styles.hold}>
           <Toggle
             text={t('frame.hold')}
             label={t('frame.holdFor', { label: motor.label })}

@@ -21,11 +21,11 @@ interface Props {
 
 export function MotorPanel({ projectId, timeline, tools }: Props) {
   const { t } = useTranslation();
-  const { width, height, compact, gutter, panelScale } = useWindowShape();
+  const { width, height, tablet, gutter, panelScale } = useWindowShape();
   const [area, setArea] = useState({ width: width - 2 * gutter, height: height / 3 });
   const { motors } = timeline;
   // A phone shows few tiles, and a slot after the last one would be out of sight.
-  const addInHeading = compact && motors.length > 0;
+  const addInHeading = !tablet && motors.length > 0;
   const size = tileSize(motors.length + (addInHeading ? 0 : 1), area, panelScale);
   const full = motors.length >= MAX_MOTORS;
   const reason = full && <Hint text={t('motor.full', { max: MAX_MOTORS })} />;

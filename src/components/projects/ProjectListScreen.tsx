@@ -14,7 +14,7 @@ const CARD_MIN_WIDTH = 320;
 
 export function ProjectListScreen() {
   const { t } = useTranslation();
-  const { width, gutter, narrow, panelScale } = useWindowShape();
+  const { width, gutter, tablet, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const projects = useProjectsStore((state) => state.projects);
   const unlisted = useProjectsStore((state) => state.unlisted);
@@ -50,7 +50,7 @@ export function ProjectListScreen() {
         ListHeaderComponent={
           <View style={[styles.cell, styles.header]}>
             <UnopenedProjects />
-            {!noProjects && <View style={!narrow && styles.start}>{newProject}</View>}
+            {!noProjects && <View style={tablet && styles.start}>{newProject}</View>}
           </View>
         }
         ListEmptyComponent={

@@ -15,14 +15,14 @@ import { StopButton } from './StopButton';
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
   const { t } = useTranslation();
-  const { narrow, short, slim, gutter, panelScale } = useWindowShape();
+  const { tablet, sidewaysPhone, uprightPhone, gutter, panelScale } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();
   const projectId = useEditorStore((state) => state.projectId);
   const projectName = useProjectsStore((state) => findProject(state, projectId)?.name);
 
   const atHome = screen === undefined || screen === '(projects)';
-  const cramped = narrow && (!atHome || panelScale > 1);
+  const cramped = !tablet && (!atHome || panelScale > 1);
   const titles: Partial<Record<string, string>> = {
     project: projectName,
     connect: t('connect.title'),
@@ -32,7 +32,9 @@ export function AppBar() {
 
   return (
     <PanelText>
-      <Row style={{ paddingHorizontal: gutter, paddingVertical: short ? space.xs : space.sm }}>
+      <Row
+        style={{ paddingHorizontal: gutter, paddingVertical: sidewaysPhone ? space.xs : space.sm }}
+      >
         {!atHome && (
           <Button
             icon="back"
@@ -51,7 +53,7 @@ export function AppBar() {
         >
           {atHome ? t('projects.title') : titles[screen]}
         </Text>
-        {screen === 'project' && !slim && <UndoButtons />}
+        {screen === 'project' && !uprightPhone && <UndoButtons />}
         {atHome && (
           <Button
             icon="settings"
@@ -66,7 +68,7 @@ export function AppBar() {
           testID="emergency-stop"
           look="danger"
           icon="emergency"
-          iconOnly={narrow}
+          iconOnly={!tablet}
           label={t('common.emergencyStop')}
         />
       </Row>

@@ -40,13 +40,13 @@ export const FrameCard = memo(function FrameCard({
 }: FrameCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { short } = useWindowShape();
+  const { sidewaysPhone } = useWindowShape();
   const frame = timeline.frames[index];
   if (!frame) return null;
 
   const number = index + 1;
   const duration = t('amount.seconds', { amount: formatSeconds(frame.durationMs) });
-  const cells = summaryCells(t, summariseFrame(timeline, index), short ? 2 : 4);
+  const cells = summaryCells(t, summariseFrame(timeline, index), sidewaysPhone ? 2 : 4);
   const tooFast = findRush(timeline, index, loop) !== null;
   const spoken = [
     t('frame.title', { number }),

@@ -26,7 +26,7 @@ interface Props {
 /** The ruler, the cards near the screen and the playhead, scrolling as one. */
 export function FrameStrip({ projectId, timeline, loop }: Props) {
   const { t } = useTranslation();
-  const { width, panelScale, short } = useWindowShape();
+  const { width, panelScale, sidewaysPhone } = useWindowShape();
   const [page, setPage] = useState(0);
   const [scroller] = useState(() =>
     // New cards are drawn in slices, between which the robot and the display get their turn.
@@ -34,7 +34,7 @@ export function FrameStrip({ projectId, timeline, loop }: Props) {
   );
   useEffect(() => scroller.release, [scroller]);
 
-  const room = (short ? width * 0.6 : width) - 2.5 * TARGET;
+  const room = (sidewaysPhone ? width * 0.6 : width) - 2.5 * TARGET;
   // By hand: the compiler would lay the cards out again whenever the strip scrolls.
   const layout = useMemo(
     () => layOutCards(timeline, panelScale, room),

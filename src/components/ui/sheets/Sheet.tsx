@@ -29,11 +29,11 @@ export interface SheetProps {
 export function Sheet({ title, size = 'small', footer, pinned, children, onClose }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { compact, height } = useWindowShape();
+  const { tablet, height } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const card = useRef<View>(null);
-  const fills = compact && size !== 'small';
+  const fills = !tablet && size !== 'small';
 
   useFocusWhileOpen(card);
   useKeyPress(({ key }) => key === 'Escape', onClose);
@@ -85,7 +85,7 @@ export function Sheet({ title, size = 'small', footer, pinned, children, onClose
                 <Row
                   wrap
                   {...KEEP_FOCUS}
-                  style={[styles.footer, compact && styles.tight, { borderColor: colors.divider }]}
+                  style={[styles.footer, !tablet && styles.tight, { borderColor: colors.divider }]}
                 >
                   {footer}
                 </Row>

@@ -32,7 +32,7 @@ export function Message({ tone, title, text, action, onDismiss }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { icon, fill, border, ink } = TONES[tone];
-  const size = useWindowShape().compact ? 'small' : 'body';
+  const size = useWindowShape().tablet ? 'body' : 'small';
   useAnnouncement(title ?? text);
   return (
     <Row
