@@ -37,6 +37,11 @@ const zones = [
     message: 'lib knows nothing of the interface.',
   },
   {
+    target: 'src/components/!(shell)/**',
+    from: 'src/components/shell/**',
+    message: 'The shell is built from the other components, never the reverse.',
+  },
+  {
     target: 'src/components/ui',
     from: ['src/store', ...storeHooks()],
     message: 'components/ui knows no store: pass what it needs as props.',

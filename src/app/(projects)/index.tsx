@@ -1,1 +1,1 @@
-export { NoSheet as default } from '@/components/shell/SheetHost';
+export { NoSheet as default } from '@/components/routing/SheetHost';

@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SheetHost } from '@/components/shell/SheetHost';
+import { NotFoundScreen } from '@/components/routing/NotFoundScreen';
+import { SheetHost } from '@/components/routing/SheetHost';
 import { leaveProject, openProject, useEditorStore } from '@/store/editor';
 import { findProject, useProjectsStore } from '@/store/projects';
 import { Editor } from './Editor';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StopButton } from '@/components/shell/StopButton';
+import { StopButton } from '@/components/connection/StopButton';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { StaleSheet } from '@/components/shell/StaleSheet';
+import { StaleSheet } from '@/components/routing/StaleSheet';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { indexOfFrame } from '@/lib/project/frameEdits';
 import type { Frame, Project } from '@/lib/project/model';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { StaleSheet } from '@/components/shell/StaleSheet';
+import { StaleSheet } from '@/components/routing/StaleSheet';
 import { Button } from '@/components/ui/buttons/Button';
 import { textFault, TextField } from '@/components/ui/fields/TextField';
 import { Toggle } from '@/components/ui/fields/Toggle';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SheetHost } from '@/components/shell/SheetHost';
+import { SheetHost } from '@/components/routing/SheetHost';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/text/EmptyState';
 import { useProjectsStore } from '@/store/projects';

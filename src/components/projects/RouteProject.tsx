@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import { StaleSheet } from '@/components/shell/StaleSheet';
+import { StaleSheet } from '@/components/routing/StaleSheet';
 import type { Project } from '@/lib/project/model';
 import { findProject, useProjectsStore } from '@/store/projects';
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { NotFoundScreen } from '@/components/routing/NotFoundScreen';
 import { Card } from '@/components/ui/layout/Card';
 import { Page } from '@/components/ui/layout/Page';
 import { Text } from '@/components/ui/text/Text';

@@ -2,6 +2,7 @@ import { router, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
+import { StopButton } from '@/components/connection/StopButton';
 import { UndoButtons } from '@/components/editor/UndoButtons';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
@@ -10,7 +11,6 @@ import { useSheetOpen } from '@/hooks/useSheetOpen';
 import { useEditorStore } from '@/store/editor';
 import { findProject, useProjectsStore } from '@/store/projects';
 import { space, useWindowShape } from '@/theme/metrics';
-import { StopButton } from './StopButton';
 
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
