@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { systemClock } from '@/lib/clock';
-import { createPlayer, type MotionKind, type PlayerState } from '@/lib/playback/player';
+import { AT_REST, createPlayer, type MotionKind, type PlayerState } from '@/lib/playback/player';
 import { connection } from './connection';
 import { useSettingsStore } from './settings';
 
-export const usePlaybackStore = create<PlayerState>(() => ({ motion: null, linkBehind: false }));
+export const usePlaybackStore = create<PlayerState>(() => AT_REST);
 
 export const player = createPlayer({
   clock: systemClock,
@@ -23,5 +23,5 @@ export function useMotion(kind: MotionKind): boolean {
 
 /** Stops the robot if its motion is of this kind, and leaves any other running. */
 export function endMotion(kind: MotionKind) {
-  if (isRunning(kind)) player.interrupt();
+  if (isRunning(kind)) player.endMotion();
 }

@@ -17,7 +17,7 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
   const connected = useConnected();
   const practice = useConnectionStore((state) => state.practice);
   const playing = useMotion('timeline');
-  const linkBehind = usePlaybackStore((state) => state.linkBehind);
+  const linkBehind = usePlaybackStore((state) => state.missingTurns);
 
   function advice(): string | null {
     if (linkBehind) return t('nextStep.linkBehind');

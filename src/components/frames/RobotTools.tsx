@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/layout/Row';
 import { useDraftPart, type Draft } from '@/components/ui/sheets/useDraft';
 import { Hint } from '@/components/ui/text/Hint';
 import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
-import { servosOf, type Frame, type Motor } from '@/lib/project/model';
+import { servosOf, valueIn, type Frame, type Motor } from '@/lib/project/model';
 import { useConnected } from '@/store/connection';
-import { endMotion, isRunning, player, useMotion } from '@/store/playback';
+import { player, useMotion, usePlaybackStore } from '@/store/playback';
 import { space } from '@/theme/metrics';
 
 export function TestFrameButton({ onTest }: { onTest: () => void }) {
@@ -28,13 +28,14 @@ export function TestFrameButton({ onTest }: { onTest: () => void }) {
 export function FollowToggle({ motors, draft }: { motors: readonly Motor[]; draft: Draft<Frame> }) {
   const { t } = useTranslation();
   const connected = useConnected();
-  const following = useMotion('follow');
-  useEndMotionOnClose('follow');
+  const following = usePlaybackStore((state) => state.following);
+  useEffect(() => player.stopFollowing, []);
 
   // From what is drawn, since the draft passes through half-typed numbers that must not be sent.
   const frame = useDraftPart(draft, (whole) => whole);
   useEffect(() => {
-    if (isRunning('follow')) player.follow(motors, frame);
+    if (usePlaybackStore.getState().following)
+      player.follow(motors, (servo) => valueIn(frame, servo).target);
   }, [motors, frame]);
 
   return (
@@ -44,7 +45,11 @@ export function FollowToggle({ motors, draft }: { motors: readonly Motor[]; draf
           text={t('frame.follow')}
           value={following}
           disabled={!connected}
-          onChange={(on) => (on ? player.follow(motors, frame) : endMotion('follow'))}
+          onChange={(on) =>
+            on
+              ? player.follow(motors, (servo) => valueIn(frame, servo).target)
+              : player.stopFollowing()
+          }
         />
       )}
       {!connected && (

@@ -7,6 +7,8 @@ import { frameIndexAt, startOf, valueAfter, valueAt, type Timeline } from './tim
 export interface ScoreOptions {
   stepMs: number;
   fromFrame?: number;
+  /** Ends the score there, whatever Loop says. */
+  lastFrame?: number;
   /** Servos that stand still throughout, and get one line at the start in place of samples. */
   placedOnce?: readonly Motor[];
 }
@@ -46,13 +48,13 @@ export function commandFor(motor: Motor, value: number): MotorCommand {
 }
 
 export function createScore(timeline: Timeline, options: ScoreOptions): Score {
-  const { stepMs, fromFrame = 0, placedOnce = [] } = options;
+  const { stepMs, fromFrame = 0, lastFrame, placedOnce = [] } = options;
   const { totalMs } = timeline;
   const servos = servosOf(timeline.motors);
   const sampled = servos.filter((servo) => !placedOnce.includes(servo));
   const dcMotors = timeline.motors.filter((motor) => motor.type === 'dc');
   const startMs = startOf(timeline, fromFrame);
-  let endMs = totalMs;
+  let endMs = lastFrame === undefined ? totalMs : startOf(timeline, lastFrame + 1);
   /** Kept for the length of a frame, since resolving hold walks back through the frames. */
   let latest: { fromMs: number; speeds: MotorCommand[] } | undefined;
 
@@ -109,7 +111,8 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     startMs,
     endMs: () => endMs,
     setLoop(loop, timeMs) {
-      if (timeMs < endMs) endMs = loop ? Infinity : (Math.floor(timeMs / totalMs) + 1) * totalMs;
+      if (timeMs >= endMs || lastFrame !== undefined) return;
+      endMs = loop ? Infinity : (Math.floor(timeMs / totalMs) + 1) * totalMs;
     },
     stepAfter: (timeMs) => (timeMs < endMs ? stepsAround(timeMs).after : Infinity),
     linesAt: (timeMs) => [

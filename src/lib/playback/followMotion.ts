@@ -4,30 +4,21 @@ import type { Channel } from '@/lib/link/channel';
 import { countFitting, type MotorCommand } from '@/lib/link/protocol';
 import type { Motion } from './motion';
 
-export interface FollowMotion extends Motion {
-  aimAt(pose: readonly MotorCommand[]): void;
-}
-
 /** Until stopped, keeps servos on a changing pose: each gets its newest angle, at most once a step. */
 export function startFollowing(
-  firstPose: readonly MotorCommand[],
+  pose: () => readonly MotorCommand[],
   channel: Channel,
   clock: Clock,
   stepMs: number,
-): FollowMotion {
-  let pose = firstPose;
+): Motion {
   const dueAt = new Map<Port, number>();
 
   const dueAtOf = ({ port }: MotorCommand) => dueAt.get(port) ?? 0;
   const isDue = (command: MotorCommand) => dueAtOf(command) <= clock.now();
 
   return {
-    aimAt(next) {
-      pose = next;
-      channel.flush();
-    },
     take() {
-      const moved = pose
+      const moved = pose()
         .filter((command) => isDue(command) && channel.lastSent(command.port) !== command.value)
         .sort((a, b) => dueAtOf(a) - dueAtOf(b));
       const lines = moved.slice(0, countFitting(moved));

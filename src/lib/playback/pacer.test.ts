@@ -121,7 +121,7 @@ describe('on a link that cannot keep up', () => {
 });
 
 describe('the note that the link is the limit', () => {
-  const notes = (rig) => rig.states.map(({ linkBehind }) => linkBehind);
+  const notes = (rig) => rig.states.map(({ missingTurns }) => missingTurns);
 
   it('comes once and goes at the end', async () => {
     const rig = playbackRig({ link: LINKS.typical, stepMs: 50 });

@@ -148,7 +148,7 @@ describe('ending a motion', () => {
     const onChange = vi.fn();
     const player = createPlayer({ clock, channel: () => null, stepMs: () => 50, onChange });
     player.play(swing, { loop: true });
-    player.follow(motors, swing.frames[0]);
+    player.follow(motors, () => 90);
     player.stop();
     player.interrupt();
     expect(onChange).not.toHaveBeenCalled();

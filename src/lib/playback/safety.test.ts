@@ -57,7 +57,8 @@ const ACTIONS = {
   testFrame: ({ player }, timeline, at) => player.testFrame(timeline, at),
   goToStart: ({ player }, { motors }) => player.goToStart(motors),
   tryMotor: ({ player }, { motors }, at) => player.tryMotor(motors[at % motors.length]),
-  follow: ({ player }, { motors, frames }, at) => player.follow(motors, frames[at]),
+  follow: ({ player }, { motors, frames }, at) =>
+    player.follow(motors, ({ id }) => frames[at].values[id].target),
   loopOff: ({ player }) => player.setLoop(false),
   stop: ({ player }) => player.stop(),
   stall: ({ clock }) => clock.stall(400),
@@ -89,7 +90,7 @@ it('leaves nothing turning after any taps, on any link, with replies lost', () =
         }
         const written = rig.lines().length;
         // Following the sliders has no end of its own.
-        const following = rig.states.at(-1)?.motion === 'follow';
+        const following = rig.states.at(-1)?.following;
         ACTIONS[endsWithStop || following ? 'stop' : 'loopOff'](rig);
         await rig.clock.advance(timeline.totalMs + 6000);
 

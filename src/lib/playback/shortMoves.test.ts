@@ -91,7 +91,7 @@ describe('following sliders', () => {
 
   async function drag(rig) {
     for (let angle = 20; angle <= 100; angle++) {
-      rig.player.follow(motors, timeline(motors, [[100, { S1: angle, M1: 60 }]]).frames[0]);
+      rig.player.follow(motors, ({ port }) => (port === 'S1' ? angle : 90));
       await rig.clock.advance(5);
     }
     await rig.clock.advance(2000);
@@ -108,9 +108,9 @@ describe('following sliders', () => {
   it('goes on while the sliders rest, until it is stopped', async () => {
     const rig = playbackRig();
     await drag(rig);
-    expect(rig.states.map(({ motion }) => motion)).toEqual(['follow']);
+    expect(rig.states.map(({ following }) => following)).toEqual([true]);
     rig.player.interrupt();
-    expect(rig.states.map(({ motion }) => motion)).toEqual(['follow', null]);
+    expect(rig.states.map(({ following }) => following)).toEqual([true, false]);
   });
 
   it('builds no queue on a slow link', async () => {

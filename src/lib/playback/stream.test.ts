@@ -107,7 +107,7 @@ describe('a link that keeps up', () => {
     const rig = playbackRig({ stepMs: 20, ...options });
     await rig.playToEnd(twelveMotors);
     expect(rig.lines()).toEqual(everyLine);
-    expect(rig.states.map(({ linkBehind }) => linkBehind)).toEqual([false, false]);
+    expect(rig.states.map(({ missingTurns }) => missingTurns)).toEqual([false, false]);
   });
 
   it.each([
