@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { Page } from '@/components/ui/layout/Page';
 import { EmptyState } from '@/components/ui/text/EmptyState';
-import { surviveError } from '@/store/lifecycle';
+import { surviveError } from '@/store/safety';
 
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
