@@ -25,6 +25,19 @@ export function project(motors, frames = [], overrides = {}) {
   };
 }
 
+/** Groups are written `[first, last, times, name]`, with frames numbered from 1 as on screen. */
+export function withGroups(plain, ...groups) {
+  return {
+    ...plain,
+    groups: groups.map(([first, last, times, name = ''], index) => ({
+      id: `group-${index + 1}`,
+      name,
+      times,
+      frameIds: plain.frames.slice(first - 1, last).map(({ id }) => id),
+    })),
+  };
+}
+
 /** All twelve motors, each changing in every frame. Frames carry their number as a note. */
 export function largeProject(frameCount, overrides = {}) {
   const motors = [...PORTS.servo, ...PORTS.dc].map((port) => motor(port));

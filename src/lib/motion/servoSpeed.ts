@@ -1,32 +1,34 @@
 import { SERVO_DEGREES_PER_SECOND } from '@/lib/kit';
 import { DURATION_MS, servosOf, type Motor } from '@/lib/project/model';
-import { valueAfter, type Timeline } from './timeline';
+import type { Timeline } from './timeline';
+import { turnInto, waysInto, type WayIn } from './waysIn';
 
-export interface Rush {
-  /** The servo with the furthest to go. */
+export interface TooFast {
+  /** The servo with the furthest to go, and the way in by which it has that far. */
   motor: Motor;
+  wayIn: WayIn;
   /** The shortest legal duration in which it gets there. */
   neededMs: number;
 }
 
-/**
- * Whether frame `index` asks a servo to turn faster than the kit's servos can.
- * With Loop on, the first frame is entered both from home and from the last frame.
- */
-export function findRush(timeline: Timeline, index: number, loop: boolean): Rush | null {
-  const frame = timeline.frames[index];
+/** Whether frame `index`, by any way in, asks a servo to turn faster than the kit's servos can. */
+export function findTooFast(timeline: Timeline, index: number, loop: boolean): TooFast | null {
+  const frame = timeline.storedFrames[index];
   if (!frame) return null;
 
-  let worst: Rush | null = null;
-  for (const motor of servosOf(timeline.motors)) {
-    const target = valueAfter(timeline, motor, index);
-    const degrees = Math.max(
-      Math.abs(target - valueAfter(timeline, motor, index - 1)),
-      Math.abs(target - valueAfter(timeline, motor, index - 1, loop)),
-    );
-    const steps = Math.ceil((degrees * 1000) / SERVO_DEGREES_PER_SECOND / DURATION_MS.step);
-    const neededMs = steps * DURATION_MS.step;
-    if (neededMs > (worst?.neededMs ?? frame.durationMs)) worst = { motor, neededMs };
+  let worst: TooFast | null = null;
+  for (const wayIn of waysInto(timeline, index, loop)) {
+    for (const motor of servosOf(timeline.motors)) {
+      const degrees = Math.abs(turnInto(timeline, motor, index, wayIn));
+      const steps = Math.ceil((degrees * 1000) / SERVO_DEGREES_PER_SECOND / DURATION_MS.step);
+      const neededMs = steps * DURATION_MS.step;
+      if (neededMs > (worst?.neededMs ?? frame.durationMs)) worst = { motor, wayIn, neededMs };
+    }
   }
   return worst;
 }
+
+/** @deprecated Use `TooFast`. */
+export type Rush = TooFast;
+/** @deprecated Use `findTooFast`. */
+export const findRush = findTooFast;

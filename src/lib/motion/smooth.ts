@@ -7,8 +7,8 @@ import {
   type Frame,
   type Project,
 } from '@/lib/project/model';
-import { findRush } from './servoSpeed';
-import { startOf, timelineOf, valueAfter, valueAt } from './timeline';
+import { findTooFast } from './servoSpeed';
+import { placeOf, startOf, timelineOf, valueAfter, valueAt } from './timeline';
 
 export type SmoothRefusal = 'nothingTurns' | 'tooShort' | 'noRoom' | 'tooFast' | 'loopJumps';
 
@@ -29,8 +29,9 @@ export function smoothFrame(project: Project, frameId: string, newId: () => stri
   const timeline = timelineOf(project);
   const index = indexOfFrame(project, frameId);
   const frame = project.frames[index];
+  const place = placeOf(timeline, index);
   const turns = servosOf(project.motors).some(
-    (motor) => valueAfter(timeline, motor, index) !== valueAfter(timeline, motor, index - 1),
+    (motor) => valueAfter(timeline, motor, place) !== valueAfter(timeline, motor, place - 1),
   );
   if (!frame || !turns) return { refusal: 'nothingTurns' };
   if (frame.durationMs < SHORTEST_SMOOTHABLE_MS) return { refusal: 'tooShort' };
@@ -44,7 +45,7 @@ export function smoothFrame(project: Project, frameId: string, newId: () => stri
   const pieces = Array.from({ length: count }, (_, piece): Frame => {
     // Each piece ends where the original frame would be at the eased time.
     const easedMs = easeInOut(cutAt(piece + 1) / frame.durationMs) * frame.durationMs;
-    const timeMs = startOf(timeline, index) + easedMs;
+    const timeMs = startOf(timeline, place) + easedMs;
     return {
       id: piece === 0 ? frame.id : newId(),
       durationMs: cutAt(piece + 1) - cutAt(piece),
@@ -60,11 +61,11 @@ export function smoothFrame(project: Project, frameId: string, newId: () => stri
 
   const smoothed = replaceFrame(project, frameId, () => pieces);
   const result = timelineOf(smoothed);
-  if (pieces.some((_, piece) => findRush(result, index + piece, false))) {
+  if (pieces.some((_, piece) => findTooFast(result, index + piece, false))) {
     return { refusal: 'tooFast' };
   }
   // The first frame is eased from home, which a later pass may be far from.
-  if (findRush(result, index, project.loop)) return { refusal: 'loopJumps' };
+  if (findTooFast(result, index, project.loop)) return { refusal: 'loopJumps' };
   return { refusal: null, project: smoothed, lastFrameId: pieces.at(-1)?.id ?? frameId };
 }
 

@@ -1,4 +1,5 @@
 import { clamp, fitToRange } from '@/lib/range';
+import { groupOf, regroup } from './membership';
 import {
   DEFAULT_DURATION_MS,
   DURATION_MS,
@@ -24,23 +25,32 @@ export function valuesFor(
   return Object.fromEntries(motors.map((motor) => [motor.id, valueOf(motor)]));
 }
 
-/** Puts `replace(frame)` in a frame's place, unless that would pass the frame limit. */
+/** Puts `replace(frame)` in a frame's place and group, unless that would pass the frame limit. */
 export function replaceFrame(
   project: Project,
   frameId: string,
   replace: (frame: Frame) => Frame[],
 ): Project {
-  if (indexOfFrame(project, frameId) < 0) return project;
-  const frames = project.frames.flatMap((frame) => (frame.id === frameId ? replace(frame) : frame));
-  return frames.length > MAX_FRAMES ? project : { ...project, frames };
+  const old = project.frames[indexOfFrame(project, frameId)];
+  if (!old) return project;
+  const parts = replace(old);
+  const frames = project.frames.flatMap((frame) => (frame === old ? parts : frame));
+  if (frames.length > MAX_FRAMES) return project;
+  return regroup({ ...project, frames }, parts, groupOf(project, frameId));
 }
 
-/** Appends a copy of the last frame or, on an empty timeline, a frame with every motor at rest. */
+/**
+ * Appends a copy of the last frame, outside any group, or on an empty timeline a frame with every
+ * motor at rest.
+ */
 export function addFrame(project: Project, id: string): Project {
-  const last = project.frames.at(-1);
-  if (last) return duplicateFrame(project, last.id, id);
-  const values = valuesFor(project.motors, restValue);
-  return { ...project, frames: [{ id, durationMs: DEFAULT_DURATION_MS, note: '', values }] };
+  if (project.frames.length >= MAX_FRAMES) return project;
+  const last = project.frames.at(-1) ?? {
+    durationMs: DEFAULT_DURATION_MS,
+    note: '',
+    values: valuesFor(project.motors, restValue),
+  };
+  return { ...project, frames: [...project.frames, { ...last, id }] };
 }
 
 export function duplicateFrame(project: Project, frameId: string, id: string): Project {
@@ -64,11 +74,16 @@ export function saveFrame(project: Project, draft: Frame): Project {
   ]);
 }
 
+/** A frame joins a group by landing inside it, and stays in its own as long as it touches it. */
 export function moveFrame(project: Project, frameId: string, toIndex: number): Project {
   const from = indexOfFrame(project, frameId);
   const to = clamp(toIndex, 0, project.frames.length - 1);
   if (from < 0 || from === to) return project;
   const frames = [...project.frames];
-  frames.splice(to, 0, ...frames.splice(from, 1));
-  return { ...project, frames };
+  const moved = frames.splice(from, 1);
+  frames.splice(to, 0, ...moved);
+
+  const [left, own, right] = [to - 1, to, to + 1].map((at) => groupOf(project, frames[at]?.id));
+  const group = left === right ? left : [left, right].find((beside) => beside === own);
+  return regroup({ ...project, frames }, moved, group);
 }

@@ -27,6 +27,21 @@ export interface Frame {
   readonly values: Readonly<Record<string, FrameValue>>;
 }
 
+/** Neighbouring frames that play several times over. Groups never overlap and are never empty. */
+export interface Group {
+  readonly id: string;
+  readonly name: string;
+  readonly times: number;
+  /** In the order of the project's frames. */
+  readonly frameIds: readonly string[];
+}
+
+/** Neighbouring frames, by their indexes in the project. Both ends are included. */
+export interface FrameRange {
+  readonly first: number;
+  readonly last: number;
+}
+
 /**
  * Immutable and nested, so an edit shares all that it leaves alone: undo steps are cheap and
  * unchanged frames keep their identity. Storage flattens it into records.
@@ -39,6 +54,7 @@ export interface Project {
   readonly loop: boolean;
   readonly motors: readonly Motor[];
   readonly frames: readonly Frame[];
+  readonly groups: readonly Group[];
 }
 
 export const MAX_MOTORS = 12;
@@ -47,6 +63,7 @@ export const MAX_FRAMES = 200;
 export const DURATION_MS: Range = { min: 100, max: 10_000, step: 50 };
 export const ANGLE: Range = { min: 0, max: 180, step: 1 };
 export const SPEED: Range = { min: -100, max: 100, step: 1 };
+export const TIMES: Range = { min: 1, max: 20, step: 1 };
 
 export interface TextLength {
   min: number;
@@ -56,6 +73,7 @@ export interface TextLength {
 export const NAME_LENGTH: TextLength = { min: 1, max: 40 };
 export const LABEL_LENGTH: TextLength = { min: 1, max: 20 };
 export const NOTE_LENGTH: TextLength = { min: 0, max: 60 };
+export const GROUP_NAME_LENGTH: TextLength = { min: 0, max: 20 };
 
 export const DEFAULT_DURATION_MS = 1000;
 export const DEFAULT_ANGLES = { minAngle: ANGLE.min, maxAngle: ANGLE.max, homeAngle: 90 };

@@ -1,5 +1,6 @@
+import { copyFrames } from './membership';
 import { NAME_LENGTH, valueIn, type Project } from './model';
-import { lengthOf, textProblem } from './typedText';
+import { textProblem } from './typedText';
 
 export function createProject(id: string, name: string, now: string): Project {
   return {
@@ -10,6 +11,7 @@ export function createProject(id: string, name: string, now: string): Project {
     loop: false,
     motors: [],
     frames: [],
+    groups: [],
   };
 }
 
@@ -23,23 +25,23 @@ export function toggleLoop(project: Project): Project {
   return { ...project, loop: !project.loop };
 }
 
-/** A copy with fresh ids throughout. A long name is shortened to leave room for `suffix`. */
+/** A copy called `name`, with fresh ids throughout. */
 export function duplicateProject(
   project: Project,
-  suffix: string,
+  name: string,
   newId: () => string,
   now: string,
 ): Project {
-  const kept = Array.from(project.name).slice(0, NAME_LENGTH.max - lengthOf(suffix));
   const motors = project.motors.map((original) => ({ original, id: newId() }));
+  const { frames, groups } = copyFrames(project, newId);
   return {
-    ...createProject(newId(), kept.join('').trimEnd() + suffix, now),
+    ...createProject(newId(), name, now),
     loop: project.loop,
     motors: motors.map(({ original, id }) => ({ ...original, id })),
-    frames: project.frames.map((frame) => ({
+    frames: frames.map((frame) => ({
       ...frame,
-      id: newId(),
       values: Object.fromEntries(motors.map(({ original, id }) => [id, valueIn(frame, original)])),
     })),
+    groups,
   };
 }

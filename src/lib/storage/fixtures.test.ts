@@ -49,13 +49,18 @@ it('opens settings of format 1', async () => {
   });
 });
 
-it('still writes format 1, record for record', async () => {
+it('saves a project of format 1 as format 2, and settings as they were', async () => {
   const { storage, projects, settings } = await launchStorage();
   storage.saveProject(projects[0]);
   storage.saveSettings(settings);
   await storage.flush();
   for (const [path, text] of Object.entries(FIXTURES)) {
     const before = JSON.parse(text);
-    expect(JSON.parse(disk.files.get(path))).toEqual({ ...before, revision: before.revision + 1 });
+    const upgrade = path === 'settings.json' ? {} : { format: 2, groups: [] };
+    expect(JSON.parse(disk.files.get(path))).toEqual({
+      ...before,
+      ...upgrade,
+      revision: before.revision + 1,
+    });
   }
 });

@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { LANGUAGE_CHOICES, SMOOTHING_STEPS_MS, type Settings } from '@/lib/settings';
 import type { FileContent } from './fileStore';
 
-export const FORMAT = 1;
+/** The newest format that this release can read. It reads every earlier one too. */
+export const FORMAT = 2;
 
 /** How one kind of value becomes the records of a file, and back. */
 export interface Codec<Value> {
+  /** The format in which these records last changed, which is the one that their files state. */
+  format: number;
   toRecords(value: Value): object;
   /** Undefined unless the records describe a legal value. */
   fromRecords(records: unknown): Value | undefined;
@@ -15,7 +18,10 @@ export type FileProblem = 'unreadable' | 'oversized' | 'newerFormat';
 
 export type ParsedFile = { revision: number; records: unknown } | { problem: FileProblem };
 
-const currentHeader = z.object({ format: z.literal(FORMAT), revision: z.int().nonnegative() });
+const knownHeader = z.object({
+  format: z.int().min(1).max(FORMAT),
+  revision: z.int().nonnegative(),
+});
 const newerHeader = z.object({ format: z.number().gt(FORMAT) });
 
 function parseJson(text: string): unknown {
@@ -30,7 +36,7 @@ function parseJson(text: string): unknown {
 export function parseFile(content: FileContent): ParsedFile {
   if (typeof content !== 'string') return content;
   const records = parseJson(content);
-  const header = currentHeader.safeParse(records);
+  const header = knownHeader.safeParse(records);
   if (header.success) return { revision: header.data.revision, records };
   return { problem: newerHeader.safeParse(records).success ? 'newerFormat' : 'unreadable' };
 }
@@ -39,7 +45,7 @@ export function parseFile(content: FileContent): ParsedFile {
 export function fileText<Value>(codec: Codec<Value>, value: Value, revision: number): string {
   const records = codec.toRecords(value);
   if (codec.fromRecords(records) === undefined) throw new Error('Refused to store illegal data');
-  return JSON.stringify({ format: FORMAT, revision, ...records });
+  return JSON.stringify({ format: codec.format, revision, ...records });
 }
 
 const settingsRecords = z.object({
@@ -52,6 +58,7 @@ const settingsRecords = z.object({
 });
 
 export const settingsCodec: Codec<Settings> = {
+  format: 1,
   toRecords: ({ language, smoothingMs, crashReports, lastDeviceId }) => ({
     settings: { language, smoothingMs, crashReports, lastDeviceId },
   }),

@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { PORTS } from '@/lib/kit';
+import { groupsFit } from '@/lib/project/membership';
 import {
   ANGLE,
   DURATION_MS,
+  GROUP_NAME_LENGTH,
   LABEL_LENGTH,
   MAX_FRAMES,
   MAX_MOTORS,
   NAME_LENGTH,
   NOTE_LENGTH,
   SPEED,
+  TIMES,
   valueIn,
   type Frame,
   type FrameValue,
@@ -68,7 +71,23 @@ const projectRecords = z.object({
       hold: z.boolean(),
     }),
   ),
+  groups: z
+    .array(
+      z.object({
+        id,
+        projectId: id,
+        name: text(GROUP_NAME_LENGTH),
+        times: within(TIMES),
+        frameIds: z.array(id).min(1).max(MAX_FRAMES),
+      }),
+    )
+    .max(MAX_FRAMES),
 });
+
+/** Format 1 had no groups, and is otherwise the same. */
+const fromFormat1 = z
+  .looseObject({ format: z.literal(1) })
+  .transform((records) => ({ ...records, groups: [] }));
 
 type Records = z.infer<typeof projectRecords>;
 
@@ -76,7 +95,7 @@ function canReach({ minAngle, maxAngle }: Pick<Motor, 'minAngle' | 'maxAngle'>, 
   return angle >= minAngle && angle <= maxAngle;
 }
 
-function flatten({ motors, frames, ...project }: Project): Records {
+function flatten({ motors, frames, groups, ...project }: Project): Records {
   const projectId = project.id;
   return {
     project: { ...project, frameOrder: frames.map((frame) => frame.id) },
@@ -91,6 +110,13 @@ function flatten({ motors, frames, ...project }: Project): Records {
           : { ...ids, angle: null, speed: target, hold };
       }),
     ),
+    groups: groups.map(({ id, name, times, frameIds }) => ({
+      id,
+      projectId,
+      name,
+      times,
+      frameIds: [...frameIds],
+    })),
   };
 }
 
@@ -99,7 +125,10 @@ function valueFor(motor: Motor, { angle, speed, hold }: Records['values'][number
   return angle !== null && canReach(motor, angle) ? { target: angle, hold: false } : undefined;
 }
 
-/** Undefined unless the records fit together: each frame once, with one value for each motor. */
+/**
+ * Undefined unless the records fit together: each frame once, with one value for each motor, and
+ * in one group at most.
+ */
 function nest(records: Records): Project | undefined {
   const { frameOrder, ...project } = records.project;
   const motors = new Map(records.motors.map(({ projectId, ...motor }) => [motor.id, motor]));
@@ -120,22 +149,32 @@ function nest(records: Records): Project | undefined {
 
   const ordered: Frame[] = [...new Set(frameOrder)].flatMap((each) => frames.get(each) ?? []);
   const ports = new Set([...motors.values()].map((motor) => motor.port));
+  const groups = records.groups.map(({ projectId, ...group }) => group);
+  const parts = [...records.motors, ...records.frames, ...records.groups];
   const fits =
     ports.size === records.motors.length &&
     ordered.length === frameOrder.length &&
     ordered.length === records.frames.length &&
     records.values.length === frames.size * motors.size &&
-    [...records.motors, ...records.frames].every(({ projectId }) => projectId === project.id);
-  return fits ? { ...project, motors: [...motors.values()], frames: ordered } : undefined;
+    groupsFit({ frames: ordered, groups }) &&
+    parts.every(({ projectId }) => projectId === project.id);
+  return fits ? { ...project, motors: [...motors.values()], frames: ordered, groups } : undefined;
+}
+
+/** The project in a file's records, of whichever format. Undefined unless it is a legal one. */
+export function projectFromRecords(unchecked: unknown): Project | undefined {
+  const records = projectRecords.safeParse(fromFormat1.safeParse(unchecked).data ?? unchecked).data;
+  return records && nest(records);
 }
 
 /** For the file of the project `projectId`. Any other project in it would have two files. */
 export function projectCodec(projectId: string): Codec<Project> {
   return {
+    format: 2,
     toRecords: flatten,
-    fromRecords(unchecked) {
-      const records = projectRecords.safeParse(unchecked).data;
-      return records?.project.id === projectId ? nest(records) : undefined;
+    fromRecords(records) {
+      const project = projectFromRecords(records);
+      return project?.id === projectId ? project : undefined;
     },
   };
 }
