@@ -1,51 +1,68 @@
 import { create } from 'zustand';
-import { startOf, timelineOf } from '@/lib/motion/timeline';
+import { CLOSED, createEditor, type EditorState } from '@/lib/editor/editor';
+import { groupAt, placeAt, placeOf, startOf, storedAt, type Timeline } from '@/lib/motion/timeline';
 import { indexOfFrame, moveFrame } from '@/lib/project/frameEdits';
-import {
-  EMPTY_HISTORY,
-  recordStep,
-  takeStep,
-  type Direction,
-  type History,
-  type Step,
-} from '@/lib/project/history';
 import type { Project } from '@/lib/project/model';
+import { newId } from './newId';
 import { player } from './playback';
 import { playhead, restPlayhead } from './playhead';
 import { findProject, putProject, useProjectsStore } from './projects';
 import { storage } from './storage';
 
-interface EditorState {
-  projectId: string | null;
-  history: History;
-}
+export const useEditorStore = create<EditorState>(() => CLOSED);
 
-export const useEditorStore = create<EditorState>(() => ({
-  projectId: null,
-  history: EMPTY_HISTORY,
-}));
+/** For the store's actions. A component calls those, and never this. */
+export const editor = createEditor({ newId, onChange: publish });
+
+export const { stepHistory } = editor;
 
 export function openProject(projectId: string) {
+  const project = findProject(useProjectsStore.getState(), projectId);
+  if (!project) return;
   player.interrupt();
-  useEditorStore.setState({ projectId, history: EMPTY_HISTORY });
+  editor.open(project);
   restPlayhead(0);
 }
 
 export function leaveProject() {
   player.interrupt();
-  useEditorStore.setState({ projectId: null, history: EMPTY_HISTORY });
+  player.stopFollowing();
+  editor.close();
   void storage.flush();
 }
 
-/** Applies one undoable edit to the open project. The playhead comes to rest after `frameId`. */
+/** Makes a frame the current one. `place` is in `timeline.frames`, so it names one pass. */
+export function goToPlace(place: number) {
+  const { timeline } = useEditorStore.getState();
+  player.endMotion();
+  editor.select({ frameId: timeline.frames[place]?.id ?? null });
+  restPlayhead(startOf(timeline, place + 1));
+}
+
+function publish(state: EditorState) {
+  const before = useEditorStore.getState();
+  const edited = state.projectId === before.projectId && state.project !== before.project;
+  const retimed = edited && state.timeline !== before.timeline;
+
+  if (retimed) player.endMotion();
+  else if (edited) player.setLoop(state.project.loop);
+  useEditorStore.setState(state);
+  if (retimed) restPlayhead(restingTime(state, before.timeline));
+  if (edited) putProject(state.project);
+}
+
+/** The end of the current frame. Within a group, the playhead stays on the pass where it was. */
+function restingTime({ project, timeline, selection }: EditorState, before: Timeline) {
+  const { elapsedMs } = playhead.live.getState();
+  const index = indexOfFrame(project, selection.frameId ?? '');
+  if (index < 0) return Math.min(elapsedMs, timeline.totalMs);
+  const was = storedAt(before, placeAt(before, elapsedMs));
+  const sameGroup = groupAt(before, was.index)?.id === groupAt(timeline, index)?.id;
+  return startOf(timeline, placeOf(timeline, index, sameGroup ? was.pass : 1) + 1);
+}
+
 export function edit(change: (project: Project) => Project, frameId: string | null = null) {
-  const before = openedProject();
-  const project = before && change(before);
-  if (!before || !project || project === before) return;
-  useEditorStore.setState(({ history }) => ({
-    history: recordStep(history, { project: before, frameId }),
-  }));
-  apply({ project, frameId }, before);
+  editor.run(({ project }) => ({ project: change(project), selection: { frameId } }));
 }
 
 export function reorderFrame(frameId: string, toIndex: number) {
@@ -53,29 +70,4 @@ export function reorderFrame(frameId: string, toIndex: number) {
   void storage.flush();
 }
 
-export function travel(direction: Direction) {
-  const before = openedProject();
-  const taken = before && takeStep(useEditorStore.getState().history, direction, before);
-  if (!before || !taken) return;
-  useEditorStore.setState({ history: taken.history });
-  apply(taken.step, before);
-}
-
-function apply({ project, frameId }: Step, before: Project) {
-  if (project.loop !== before.loop) {
-    player.setLoop(project.loop);
-    putProject(project);
-    return;
-  }
-  player.interrupt();
-  putProject(project);
-
-  const timeline = timelineOf(project);
-  const index = frameId === null ? -1 : indexOfFrame(project, frameId);
-  const { elapsedMs } = playhead.live.getState();
-  restPlayhead(index < 0 ? Math.min(elapsedMs, timeline.totalMs) : startOf(timeline, index + 1));
-}
-
-function openedProject() {
-  return findProject(useProjectsStore.getState(), useEditorStore.getState().projectId);
-}
+export const travel = stepHistory;
