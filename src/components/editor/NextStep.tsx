@@ -17,10 +17,12 @@ export function NextStep({ timeline }: { timeline: Timeline }) {
   const connected = useConnected();
   const practice = useConnectionStore((state) => state.practice);
   const playing = useMotion('timeline');
-  const linkBehind = usePlaybackStore((state) => state.missingTurns);
+  const leadingIn = usePlaybackStore((state) => state.leadingIn);
+  const missingTurns = usePlaybackStore((state) => state.missingTurns);
 
   function advice(): string | null {
-    if (linkBehind) return t('nextStep.linkBehind');
+    if (leadingIn) return t('nextStep.leadingIn');
+    if (missingTurns) return t('nextStep.missingTurns');
     if (playing) return t(practice ? 'nextStep.playingPractice' : 'nextStep.playing');
     if (timeline.motors.length === 0) return t('nextStep.addMotor');
     if (timeline.frames.length === 0) return t('nextStep.addFrame');
