@@ -1,0 +1,10 @@
+#include "tutorial.h"
+
+void setup() {
+  Serial.begin(9600);
+  setUpMotors();
+}
+
+void loop() {
+  if (Serial.available()) obeyNextLine(Serial);
+}
