@@ -3,6 +3,7 @@ import { common } from './topics/common';
 import { help } from './topics/help';
 import { posing } from './topics/posing';
 import { projects } from './topics/projects';
+import { ranges } from './topics/ranges';
 import { robot } from './topics/robot';
 import { timeline } from './topics/timeline';
 
@@ -13,6 +14,7 @@ function stringsIn<Language extends keyof typeof common>(language: Language) {
     ...help[language],
     ...posing[language],
     ...projects[language],
+    ...ranges[language],
     ...robot[language],
     ...timeline[language],
   };

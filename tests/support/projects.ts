@@ -25,6 +25,14 @@ export function project(motors, frames = [], overrides = {}) {
   };
 }
 
+/** A servo on S1, with frames written `[durationMs, angle]`. */
+export function oneServo(...frames) {
+  return project(
+    [motor('S1')],
+    frames.map(([durationMs, S1]) => [durationMs, { S1 }]),
+  );
+}
+
 /** Groups are written `[first, last, times, name]`, with frames numbered from 1 as on screen. */
 export function withGroups(plain, ...groups) {
   return {

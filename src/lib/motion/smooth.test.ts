@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { arbitraryProject } from '../../../tests/support/arbitraryProject';
-import { motor, project } from '../../../tests/support/projects';
+import { motor, oneServo, project, withGroups } from '../../../tests/support/projects';
 import { smoothFrame } from './smooth';
 import { startOf, timelineOf, valueAt } from './timeline';
 
@@ -31,24 +31,42 @@ test.each([
   ['tooShort', sweep(250, 100)],
   ['noRoom', sweep(1000, 180, 198)],
   ['tooFast', sweep(300, 180)],
-  [
-    'loopJumps',
-    project(
-      [motor('S1')],
-      [
-        [1000, { S1: 180 }],
-        [1000, { S1: 0 }],
-      ],
-      { loop: true },
-    ),
-  ],
-])('it says why it cannot: %s', (refusal, before) => expect(smooth(before)).toEqual({ refusal }));
+])('it says why it cannot: %s', (reason, before) => {
+  expect(smooth(before)).toEqual({ refusal: { reason } });
+});
+
+describe('with another way into the frame', () => {
+  const jumps = (by, fromIndex) => ({ refusal: { reason: 'jumps', wayIn: { by, fromIndex } } });
+  const looping = (...frames) => ({ ...oneServo(...frames), loop: true });
+
+  test('it does not let Loop swing back from 150° to 99°', () => {
+    expect(smooth(looping([1000, 180], [1000, 150]))).toEqual(jumps('loop', 1));
+  });
+
+  test('it names Loop where only Loop makes the servo turn', () => {
+    expect(smooth(looping([200, 90], [1000, 180]))).toEqual(jumps('loop', 1));
+  });
+
+  test('it names the repeat, unless that plays only once', () => {
+    const wave = oneServo([1000, 90], [1000, 180], [1000, 150]);
+    expect(smooth(withGroups(wave, [2, 3, 2]), 'frame-2')).toEqual(jumps('repeat', 2));
+    expect(smooth(withGroups(wave, [2, 2, 2]), 'frame-2')).toEqual(jumps('repeat', 1));
+    expect(smooth(withGroups(wave, [2, 3, 1]), 'frame-2').refusal).toBeNull();
+  });
+
+  test('it works when every way in starts from about the same pose, and stays in the group', () => {
+    const { project: after } = smooth(withGroups(looping([1000, 180], [1000, 88]), [1, 2, 3]));
+    expect(after.frames).toHaveLength(6);
+    expect(after.groups[0].frameIds).toEqual(after.frames.map(({ id }) => id));
+  });
+});
 
 test('it keeps the total time, the end pose and what DC motors do', () => {
   fc.assert(
     fc.property(arbitraryProject, fc.nat(), fc.boolean(), (before, n, looped) => {
       const index = n % before.frames.length;
-      const { project: after } = smooth(before, before.frames[index].id);
+      const { project: after, refusal } = smooth(before, before.frames[index].id);
+      expect(refusal?.reason).not.toBe('jumps');
       fc.pre(after !== undefined);
 
       const [was, is] = [timelineOf(before), timelineOf(after)];

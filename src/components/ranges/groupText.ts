@@ -1,0 +1,24 @@
+import type { TFunction } from 'i18next';
+import type { TimelineGroup } from '@/lib/motion/timeline';
+import type { FrameRange, Group } from '@/lib/project/model';
+
+export function rangeTitle(t: TFunction, { first, last }: FrameRange): string {
+  return first === last
+    ? t('frame.title', { number: first + 1 })
+    : t('range.title', { first: first + 1, last: last + 1 });
+}
+
+export function groupName(t: TFunction, { name }: Group): string {
+  return name || t('group.unnamed');
+}
+
+/** "× 4" or, given the pass that is playing, "2 of 4". */
+export function groupCount(t: TFunction, { times }: Group, pass?: number): string {
+  return pass ? t('group.pass', { pass, times }) : t('group.times', { times });
+}
+
+/** What a screen reader says of a bracket. */
+export function groupLabel(t: TFunction, group: TimelineGroup): string {
+  const frames = rangeTitle(t, group);
+  return t('group.label', { name: groupName(t, group), frames, count: group.times });
+}
