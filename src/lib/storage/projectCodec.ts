@@ -19,13 +19,13 @@ import {
   type Project,
   type TextLength,
 } from '@/lib/project/model';
-import { textProblem } from '@/lib/project/typedText';
+import { lengthProblem } from '@/lib/project/typedText';
 import type { Range } from '@/lib/range';
 import type { Codec } from './format';
 
 const id = z.string().min(1);
 const within = ({ min, max }: Range) => z.int().min(min).max(max);
-const text = (length: TextLength) => z.string().refine((typed) => !textProblem(typed, length));
+const text = (length: TextLength) => z.string().refine((typed) => !lengthProblem(typed, length));
 
 const motorRecord = z
   .object({
