@@ -62,6 +62,13 @@ export function SettingsScreen() {
             />
           ))}
         </View>
+      </Card>
+      <Card>
+        <MenuItem
+          icon="privacy"
+          label={t('privacy.title')}
+          onPress={() => router.navigate('/privacy')}
+        />
         <Hint text={t('settings.version', { version: Constants.expoConfig?.version ?? '' })} />
       </Card>
     </Page>

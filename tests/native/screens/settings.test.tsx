@@ -3,7 +3,7 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { en, zhHans, zhHant } from '@/i18n/strings';
 import { expo } from '../../../app.json';
 import { motor, project } from '../../support/projects';
-import { connect, control, labelsOf, press, say, sees, status } from './student';
+import { connect, control, labelsOf, press, say, sees, seesNo, status } from './student';
 
 const arm = () => project([motor('S1', { label: 'Elbow' })], [[1000]]);
 
@@ -60,4 +60,20 @@ test('About shows the version and opens each help page', async () => {
     sees(text);
     await press(en.common.back);
   }
+});
+
+test.each([
+  ['en', en],
+  ['zh-Hant', zhHant],
+  ['zh-Hans', zhHans],
+])('in %s, Settings explains the step and leads to the privacy page', async (language, words) => {
+  await launch({ settings: { language } });
+  await press(words.settings.title);
+  sees(words.settings.smoothingHint);
+
+  const { title, inBrowser, ...paragraphs } = words.privacy;
+  await press(title);
+  Object.values(paragraphs).forEach(sees);
+  seesNo(inBrowser);
+  expect(paragraphs.keeping).toContain(words.settings.crashReports);
 });
