@@ -1,7 +1,7 @@
 import { isEqual, uniq } from 'es-toolkit';
 import type { Frame, FrameRange, Group, Project } from './model';
 
-type GroupedFrames = Pick<Project, 'frames' | 'groups'>;
+export type GroupedFrames = Pick<Project, 'frames' | 'groups'>;
 
 export function idsOf(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
