@@ -15,9 +15,9 @@ function projectFor(platform) {
       // The React Compiler changes when components render, so tests run with it as the app does.
       [SOURCE_FILES]: [babelJest, { caller: { ...caller, supportsReactCompiler: true } }],
     },
-    // The font's files are assets, which need transforming too.
+    // The font's files are assets and the decoder is an ES module: both need transforming too.
     transformIgnorePatterns: [
-      untransformed.replace('(?!(', '(?!(pretendard|'),
+      untransformed.replace('(?!(', '(?!(pretendard|@exodus/bytes|'),
       ...otherUntransformed,
     ],
     moduleNameMapper: {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { smoothRefusalText } from '@/components/ranges/wayInText';
 import { MenuItem } from '@/components/ui/buttons/MenuItem';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useGoBack } from '@/components/ui/sheets/useGoBack';
-import { SHORTEST_SMOOTHABLE_MS, smoothFrame } from '@/lib/motion/smooth';
+import { smoothFrame } from '@/lib/motion/smooth';
 import { timelineOf } from '@/lib/motion/timeline';
 import { deleteFrame, duplicateFrame } from '@/lib/project/frameEdits';
 import { MAX_FRAMES } from '@/lib/project/model';
@@ -55,10 +56,7 @@ export function FrameOptionsSheet({ project, frame, index }: FrameSheetProps) {
         <MenuItem
           icon="smooth"
           label={t('frame.smooth')}
-          whyNot={
-            smoothing.refusal &&
-            t(`cannotSmooth.${smoothing.refusal}`, { seconds: SHORTEST_SMOOTHABLE_MS / 1000 })
-          }
+          whyNot={smoothing.refusal && smoothRefusalText(t, smoothing.refusal)}
           onPress={closeAnd(smooth)}
         />
         <MenuItem

@@ -2,17 +2,6 @@ import { inEveryLanguage } from '../translation';
 
 export const posing = inEveryLanguage({
   en: {
-    nextStep: {
-      addMotor: 'First, add each motor that you built into your robot.',
-      addFrame: 'Now add a frame. Each frame is one step of the movement.',
-      changeValue: 'Tap a frame and change an angle or a speed.',
-      needsFrame: 'Play needs a frame.',
-      needsRobot: 'Play needs a robot.',
-      play: 'Press Play to see your robot move.',
-      playing: 'Your robot is following the timeline.',
-      playingPractice: 'Playing on the practice robot. No real motors move.',
-      linkBehind: 'The link is busy, so some small steps are skipped. The timing stays right.',
-    },
     motor: {
       heading: 'Motors',
       add: 'Add motor',
@@ -74,17 +63,6 @@ export const posing = inEveryLanguage({
     },
   },
   zhHant: {
-    nextStep: {
-      addMotor: '首先，把你裝在機器人上的馬達一顆顆加進來。',
-      addFrame: '接著新增影格。一個影格就是動作中的一步。',
-      changeValue: '點一下影格，改改看角度或速度。',
-      needsFrame: '要有影格才能播放。',
-      needsRobot: '要連上機器人才能播放。',
-      play: '按下「播放」，看機器人動起來。',
-      playing: '機器人正照著時間軸動作。',
-      playingPractice: '正在用練習機器人播放，真的馬達不會轉動。',
-      linkBehind: '連線有點忙，會略過一些小步驟，但時間不會跑掉。',
-    },
     motor: {
       heading: '馬達',
       add: '新增馬達',
@@ -146,17 +124,6 @@ export const posing = inEveryLanguage({
     },
   },
   zhHans: {
-    nextStep: {
-      addMotor: '第一步：把你搭在机器人上的电机都添加进来。',
-      addFrame: '下一步：添加一帧。每一帧就是一个小动作。',
-      changeValue: '点开一帧，调一调角度或速度。',
-      needsFrame: '先添加一帧才能播放。',
-      needsRobot: '连接机器人后才能播放。',
-      play: '点击“播放”，看机器人动起来。',
-      playing: '机器人正在按时间轴运动。',
-      playingPractice: '正在用模拟机器人播放，真实的电机不会转。',
-      linkBehind: '蓝牙比较忙，会跳过一些小步，节奏不受影响。',
-    },
     motor: {
       heading: '电机',
       add: '添加电机',

@@ -24,7 +24,7 @@ export interface Version {
 
 export interface Change {
   project: Project;
-  /** What to select now. A range that is left out stays; a frame or a motor does not. */
+  /** What to select now. Of what is left out only the range stays, while the frames keep their order. */
   selection?: Partial<Selection>;
   /** What Undo shows, where that is not the same frame and motor. */
   undoShows?: Partial<Selection>;

@@ -64,7 +64,14 @@ export function createEditor({ newId, onChange }: EditorOptions): Editor {
     if ('refusal' in outcome) return outcome.refusal;
     if (outcome.project === state.project || state.projectId === null) return null;
 
-    const selection = { ...state.selection, frameId: null, motorId: null, ...outcome.selection };
+    const range = haveSameOrder(outcome.project, state.project) ? state.selection.range : null;
+    const selection = {
+      ...state.selection,
+      frameId: null,
+      motorId: null,
+      range,
+      ...outcome.selection,
+    };
     const { frameId, motorId } = selection;
     const redo = { project: outcome.project, selection };
     const undo = {
@@ -109,4 +116,8 @@ export function createEditor({ newId, onChange }: EditorOptions): Editor {
     },
     cancel,
   };
+}
+
+function haveSameOrder({ frames: a }: Project, { frames: b }: Project) {
+  return a.length === b.length && a.every(({ id }, index) => id === b[index]?.id);
 }

@@ -5,6 +5,7 @@ import { Text } from '../text/Text';
 import { Touch } from './Touch';
 
 interface Props {
+  testID?: string;
   icon: IconName;
   label: string;
   danger?: boolean;
@@ -13,11 +14,11 @@ interface Props {
   onPress: () => void;
 }
 
-export function MenuItem({ icon, label, danger, whyNot, onPress }: Props) {
+export function MenuItem({ icon, label, danger, whyNot, ...touch }: Props) {
   const ink = danger ? 'dangerText' : 'text';
   return (
     <View>
-      <Touch label={label} disabled={Boolean(whyNot)} onPress={onPress} style={styles.item}>
+      <Touch {...touch} label={label} disabled={Boolean(whyNot)} style={styles.item}>
         <Icon name={icon} color={ink} />
         <Text bold color={ink} style={styles.words}>
           {label}

@@ -17,6 +17,7 @@ export function isStrayTap(control: string, event?: GestureResponderEvent): bool
     control !== last.control &&
     event.timeStamp - last.atMs < DOUBLE_TAP_MS &&
     Math.hypot(x - last.x, y - last.y) < SAME_SPOT;
-  if (!stray) last = { control, x, y, atMs: event.timeStamp };
+  // A run of hasty taps stays stray for as long as it goes on.
+  last = { ...(stray ? last : { control, x, y }), atMs: event.timeStamp };
   return stray;
 }

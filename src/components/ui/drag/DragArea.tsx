@@ -14,20 +14,21 @@ export function DragArea({ children, ...handling }: DragAreaProps) {
 }
 
 function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandling) {
+  const release = (_finger: unknown, completed: boolean) => onRelease(completed);
   const pan = Gesture.Pan().withTestId(name).runOnJS(true).onUpdate(onMove);
-  if (!scrollsPast) return pan.minDistance(0).onBegin(onGrab).onFinalize(onRelease);
+  if (!scrollsPast) return pan.minDistance(0).onBegin(onGrab).onFinalize(release);
   return Gesture.Race(
     pan
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-2 * SLOP, 2 * SLOP])
       .onStart(onGrab)
-      .onEnd(onRelease),
+      .onEnd(release),
     Gesture.Tap()
       .withTestId(`${name}-tap`)
       .runOnJS(true)
       .maxDistance(SLOP)
       .maxDuration(SLOWEST_TAP_MS)
       .onStart(onGrab)
-      .onEnd(onRelease),
+      .onEnd(release),
   );
 }

@@ -37,15 +37,19 @@ interface Press {
 function followPress(down: PointerEvent, areaLeft: number, handling: () => DragHandling): Press {
   const listening = new AbortController();
   const press = { held: true, grabbed: false, end };
-  const fingerOf = ({ clientX }: PointerEvent) => ({ x: clientX - areaLeft, absoluteX: clientX });
+  const fingerOf = ({ clientX, clientY }: PointerEvent) => ({
+    x: clientX - areaLeft,
+    absoluteX: clientX,
+    absoluteY: clientY,
+  });
 
   function grab(event: PointerEvent) {
     press.grabbed = true;
     handling().onGrab(fingerOf(event));
   }
 
-  function end() {
-    if (press.held && press.grabbed) handling().onRelease();
+  function end(completed = false) {
+    if (press.held && press.grabbed) handling().onRelease(completed);
     press.held = false;
     listening.abort();
   }
@@ -69,11 +73,11 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
     // A tap does not count as grabbed, so the browser still moves the focus for it.
     if (tapped && !press.grabbed) {
       handling().onGrab(fingerOf(up));
-      handling().onRelease();
+      handling().onRelease(true);
     }
-    end();
+    end(true);
   });
-  on('pointercancel', end);
+  on('pointercancel', () => end());
 
   if (!handling().scrollsPast) grab(down);
   return press;

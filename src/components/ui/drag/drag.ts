@@ -8,6 +8,7 @@ export interface Finger {
   x: number;
   /** Where it is on the screen. */
   absoluteX: number;
+  absoluteY: number;
 }
 
 export interface DragHandling {
@@ -17,8 +18,8 @@ export interface DragHandling {
   scrollsPast?: boolean;
   onGrab: (finger: Finger) => void;
   onMove: (finger: Finger) => void;
-  /** Follows every grab, also one that the system cuts short. */
-  onRelease: () => void;
+  /** Follows every grab, also one that the system cuts short, which is not `completed`. */
+  onRelease: (completed: boolean) => void;
 }
 
 export interface DragAreaProps extends DragHandling {

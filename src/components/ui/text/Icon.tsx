@@ -8,6 +8,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FoldHorizontal from 'lucide-react-native/icons/fold-horizontal';
@@ -30,6 +31,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SkipBack from 'lucide-react-native/icons/skip-back';
 import Spline from 'lucide-react-native/icons/spline';
 import Square from 'lucide-react-native/icons/square';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
@@ -86,8 +88,10 @@ const ICONS = {
   steady: TrendingUp,
   stop: Square,
   subtract: Minus,
+  toStart: SkipBack,
   undo: Undo2,
   ungroup: Ungroup,
+  up: ChevronUp,
   warning: TriangleAlert,
 };
 
@@ -103,7 +107,7 @@ export function Icon({ name, color = 'text', size = ICON }: Props) {
   const colors = useColors();
   const Drawing = ICONS[name];
   // An empty square would pass for a checkbox.
-  const filled = name === 'stop';
+  const filled = name === 'stop' || name === 'play';
   return (
     <View aria-hidden>
       <Drawing color={colors[color]} fill={filled ? colors[color] : 'none'} size={size} />
