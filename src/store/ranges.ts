@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+import type { Command, Selection } from '@/lib/editor/command';
 import { extendedRange, pickedRange, rangeBetween } from '@/lib/editor/picking';
 import * as commands from '@/lib/editor/rangeCommands';
 import { placesOf } from '@/lib/motion/playedRange';
@@ -13,6 +15,24 @@ let lastPick = { index: -1, atMs: 0 };
 
 /** By range, which is one object for as long as it stays selected, through Undo too. */
 const stretches = new WeakMap<FrameRange, Stretch>();
+
+interface Refused {
+  reason: commands.RangeRefusal | null;
+  selection: Selection | null;
+}
+
+const useRefusedStore = create<Refused>(() => ({ reason: null, selection: null }));
+
+/** Why the last tool did nothing, until the next edit or pick makes a new selection. */
+export function useRangeRefusal() {
+  const selection = useEditorStore((state) => state.selection);
+  return useRefusedStore((refused) => (refused.selection === selection ? refused.reason : null));
+}
+
+function runTool(command: Command<commands.RangeRefusal>) {
+  const reason = editor.run(command);
+  useRefusedStore.setState({ reason, selection: useEditorStore.getState().selection });
+}
 
 const select = (range: FrameRange | null) => editor.select({ selecting: true, range });
 
@@ -46,15 +66,15 @@ export function changeTempo(tempo: Tempo) {
     project,
     selection: { range },
   } = useEditorStore.getState();
-  if (!range) return null;
+  if (!range) return;
   const stretch = nextStretch(framesIn(project.frames, range), tempo, stretches.get(range));
   stretches.set(range, stretch);
-  return editor.run(commands.changeTempo(tempo, stretch));
+  runTool(commands.changeTempo(tempo, stretch));
 }
 
-export const duplicateRange = () => editor.run(commands.duplicateRange);
-export const deleteRange = () => editor.run(commands.deleteRange);
-export const addBackwards = () => editor.run(commands.addBackwards);
-export const turnSteadily = (servo: Motor) => editor.run(commands.turnSteadily(servo));
+export const duplicateRange = () => runTool(commands.duplicateRange);
+export const deleteRange = () => runTool(commands.deleteRange);
+export const addBackwards = () => runTool(commands.addBackwards);
+export const turnSteadily = (servo: Motor) => runTool(commands.turnSteadily(servo));
 export const saveGroup = (draft: Group) => editor.run(commands.saveGroup(draft));
 export const ungroup = (group: Group) => editor.run(commands.ungroup(group));

@@ -1,11 +1,16 @@
 import type { TFunction } from 'i18next';
+import type { RangeRefusal } from '@/lib/editor/rangeCommands';
 import type { TimelineGroup } from '@/lib/motion/timeline';
-import type { FrameRange, Group } from '@/lib/project/model';
+import { MAX_FRAMES, type FrameRange, type Group } from '@/lib/project/model';
 
 export function rangeTitle(t: TFunction, { first, last }: FrameRange): string {
   return first === last
     ? t('frame.title', { number: first + 1 })
     : t('range.title', { first: first + 1, last: last + 1 });
+}
+
+export function rangeRefusalText(t: TFunction, refusal: RangeRefusal | null): string | null {
+  return refusal && t(`rangeRefusal.${refusal}`, { max: MAX_FRAMES });
 }
 
 export function groupName(t: TFunction, { name }: Group): string {

@@ -4,8 +4,6 @@ export const ranges = inEveryLanguage({
   en: {
     range: {
       title: 'Frames {{first}} to {{last}}',
-      pickFirst: 'Tap the first frame',
-      pickLast: 'Tap the last frame',
       end: 'Done selecting',
       all: 'Select all',
       play: 'Play these',
@@ -15,6 +13,7 @@ export const ranges = inEveryLanguage({
       backwards: 'Add backwards',
       steadily: 'Turn steadily',
       more: 'More',
+      tempoHint: 'Each press changes their length by a tenth.',
       steadilyHint:
         'Pick one servo to turn evenly across these frames. The others keep their steps.',
       steadyTurn: '{{label}}: {{from}}° to {{to}}°',
@@ -32,6 +31,7 @@ export const ranges = inEveryLanguage({
       alreadySteady: 'This servo is already steady in these frames.',
     },
     group: {
+      title: 'Repeat: {{frames}}',
       unnamed: 'Repeat',
       times: '× {{times}}',
       pass: '{{pass}} of {{times}}',
@@ -61,8 +61,6 @@ export const ranges = inEveryLanguage({
   zhHant: {
     range: {
       title: '影格 {{first}} 至 {{last}}',
-      pickFirst: '點選第一個影格',
-      pickLast: '點選最後一個影格',
       end: '結束選取',
       all: '全選',
       play: '播放這段',
@@ -72,6 +70,7 @@ export const ranges = inEveryLanguage({
       backwards: '原路返回',
       steadily: '等速轉動',
       more: '更多',
+      tempoHint: '每按一次，時間長度就改變十分之一。',
       steadilyHint: '選一個伺服馬達，讓它在這些影格裡等速轉動。其他馬達的動作不變。',
       steadyTurn: '{{label}}：{{from}}° 到 {{to}}°',
     },
@@ -88,6 +87,7 @@ export const ranges = inEveryLanguage({
       alreadySteady: '這個伺服馬達在這些影格裡已經很平穩。',
     },
     group: {
+      title: '重複：{{frames}}',
       unnamed: '重複',
       times: '× {{times}}',
       pass: '第 {{pass}} / {{times}} 次',
@@ -114,8 +114,6 @@ export const ranges = inEveryLanguage({
   zhHans: {
     range: {
       title: '第 {{first}} 至 {{last}} 帧',
-      pickFirst: '点击第一帧',
-      pickLast: '点击最后一帧',
       end: '结束选择',
       all: '全选',
       play: '播放这段',
@@ -125,6 +123,7 @@ export const ranges = inEveryLanguage({
       backwards: '原路返回',
       steadily: '匀速转动',
       more: '更多',
+      tempoHint: '每点一次，时长就改变十分之一。',
       steadilyHint: '选一个舵机，让它在这几帧里匀速转动。其他电机的动作不变。',
       steadyTurn: '{{label}}：{{from}}° 到 {{to}}°',
     },
@@ -141,6 +140,7 @@ export const ranges = inEveryLanguage({
       alreadySteady: '这个舵机在这几帧里已经很平稳了。',
     },
     group: {
+      title: '重复：{{frames}}',
       unnamed: '重复',
       times: '× {{times}}',
       pass: '第 {{pass}} / {{times}} 次',

@@ -6,8 +6,7 @@ import * as ranges from '@/lib/project/rangeEdits';
 import { stretchRange, type Stretch, type StretchRefusal, type Tempo } from '@/lib/project/stretch';
 import type { Command, Outcome } from './command';
 
-export type RangeRefusal =
-  ranges.InsertRefusal | steady.SteadyRefusal | StretchRefusal | 'nestsGroup' | 'noServo';
+export type RangeRefusal = ranges.InsertRefusal | steady.SteadyRefusal | StretchRefusal;
 
 /** A command on the selected range. Unless it says otherwise, it shows the range's last frame. */
 function onRange<Reason = never>(

@@ -2,7 +2,7 @@ import { isEqual, rangeRight } from 'es-toolkit';
 import { valuesFor } from '@/lib/project/frameEdits';
 import { idsOf } from '@/lib/project/membership';
 import type { Frame, FrameRange, Group, Project } from '@/lib/project/model';
-import { holds, insertAfter } from '@/lib/project/rangeEdits';
+import { contains, insertAfter } from '@/lib/project/rangeEdits';
 import {
   groupAt,
   placeOf,
@@ -18,7 +18,7 @@ export function addBackwards(project: Project, range: FrameRange, newId: () => s
   const timeline = timelineOf(project);
   const parts = indexesBackwards(range).flatMap((index) => {
     const group = groupAt(timeline, index);
-    if (!group || !holds(range, group)) {
+    if (!group || !contains(range, group)) {
       return { frames: [retrace(timeline, placeOf(timeline, index), newId())], groups: [] };
     }
     return index === group.last ? retraceGroup(timeline, group, newId) : [];

@@ -1,5 +1,5 @@
 import type { FrameRange } from '@/lib/project/model';
-import { holds } from '@/lib/project/rangeEdits';
+import { contains } from '@/lib/project/rangeEdits';
 import { groupAt, placeOf, startOf, type Timeline } from './timeline';
 
 /**
@@ -10,7 +10,7 @@ export function placesOf(timeline: Timeline, range: FrameRange) {
   const opening = groupAt(timeline, range.first);
   const closing = groupAt(timeline, range.last);
   const leaves = opening && opening.first < range.first && opening.last < range.last;
-  const completes = closing && holds(range, closing);
+  const completes = closing && contains(range, closing);
   return {
     fromFrame: placeOf(timeline, range.first, leaves ? opening.times : 1),
     lastFrame: placeOf(timeline, range.last, completes ? closing.times : 1),

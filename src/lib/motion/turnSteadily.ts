@@ -1,10 +1,18 @@
 import { valueIn, type FrameRange, type Motor, type Project } from '@/lib/project/model';
-import { holds, type Edited } from '@/lib/project/rangeEdits';
+import { contains, overlaps, type Edited } from '@/lib/project/rangeEdits';
 import { blend } from './formula';
-import { groupAt, placeOf, startOf, timelineOf } from './timeline';
+import { placeOf, startOf, timelineOf, type Timeline } from './timeline';
 import { angleAfter } from './waysIn';
 
 export type SteadyRefusal = 'oneFrame' | 'crossesGroup' | 'alreadySteady';
+
+/** Why no servo at all can turn steadily across this range. */
+export function steadyRangeRefusal({ groups }: Timeline, range: FrameRange) {
+  if (range.first === range.last) return 'oneFrame';
+  // A frame that plays at several times cannot lie on one line with frames that play once.
+  const crossed = groups.filter((group) => overlaps(group, range) && !contains(group, range));
+  return crossed.some(({ times }) => times > 1) ? 'crossesGroup' : null;
+}
 
 /** Puts one servo on the straight line in time from its angle before the range to its last frame. */
 export function turnSteadily(
@@ -14,12 +22,8 @@ export function turnSteadily(
 ): Edited<SteadyRefusal> {
   const timeline = timelineOf(project);
   const { first, last } = range;
-  if (first === last) return { refusal: 'oneFrame' };
-  for (let index = first; index <= last; index++) {
-    // A frame that plays at several times cannot lie on one line.
-    const group = groupAt(timeline, index);
-    if (group && group.times > 1 && !holds(group, range)) return { refusal: 'crossesGroup' };
-  }
+  const refusal = steadyRangeRefusal(timeline, range);
+  if (refusal) return { refusal };
 
   const from = angleAfter(timeline, servo, first - 1);
   const to = angleAfter(timeline, servo, last);

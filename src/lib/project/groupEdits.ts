@@ -1,13 +1,19 @@
 import { isEqual } from 'es-toolkit';
 import { fitToRange } from '@/lib/range';
-import { framesIn, groupsFit, idsOf } from './membership';
+import { framesIn, groupOf, groupsFit, idsOf } from './membership';
 import { GROUP_NAME_LENGTH, TIMES, type FrameRange, type Group, type Project } from './model';
 import type { Edited } from './rangeEdits';
 import { textProblem } from './typedText';
 
-/** An unnamed group that plays the range twice. */
-export function newGroup(project: Project, range: FrameRange, id: string): Group {
-  return { id, name: '', times: 2, frameIds: idsOf(framesIn(project.frames, range)) };
+/**
+ * The group that the range already is, or else a new one that plays it twice. There is none if the
+ * range shares only some frames with a group, since groups never overlap or nest.
+ */
+export function groupFor(project: Project, range: FrameRange, id: string): Group | undefined {
+  const frameIds = idsOf(framesIn(project.frames, range));
+  const free = frameIds.every((frameId) => !groupOf(project, frameId));
+  if (free) return { id, name: '', times: 2, frameIds };
+  return project.groups.find((group) => isEqual(group.frameIds, frameIds));
 }
 
 /** Adds the group, or replaces the one with its id. */

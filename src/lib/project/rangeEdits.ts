@@ -5,8 +5,12 @@ export type InsertRefusal = 'cutsGroup' | 'noRoom';
 
 export type Edited<Reason> = { project: Project } | { refusal: Reason };
 
-export function holds(outer: FrameRange, inner: FrameRange): boolean {
+export function contains(outer: FrameRange, inner: FrameRange): boolean {
   return outer.first <= inner.first && inner.last <= outer.last;
+}
+
+export function overlaps(one: FrameRange, other: FrameRange): boolean {
+  return one.first <= other.last && other.first <= one.last;
 }
 
 interface GroupsMet {
@@ -18,13 +22,13 @@ interface GroupsMet {
   cuts: boolean;
 }
 
-export function groupsMetBy({ frames, groups }: GroupedFrames, range: FrameRange): GroupsMet {
+function groupsMetBy({ frames, groups }: GroupedFrames, range: FrameRange): GroupsMet {
   const met: GroupsMet = { whole: [], cuts: false };
   for (const group of groups) {
     const own = rangeOfGroup(frames, group);
-    if (holds(range, own)) met.whole.push(group);
-    else if (holds(own, range)) met.host = group;
-    else if (own.first <= range.last && range.first <= own.last) met.cuts = true;
+    if (contains(range, own)) met.whole.push(group);
+    else if (contains(own, range)) met.host = group;
+    else if (overlaps(own, range)) met.cuts = true;
   }
   return met;
 }

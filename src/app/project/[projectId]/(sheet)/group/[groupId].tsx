@@ -1,0 +1,1 @@
+export { RouteGroup as default } from '@/components/ranges/RouteGroup';

@@ -1,0 +1,162 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StopButton } from '@/components/connection/StopButton';
+import { Button } from '@/components/ui/buttons/Button';
+import { useKeyPress } from '@/components/ui/keys/keyboard';
+import { Row } from '@/components/ui/layout/Row';
+import { Text } from '@/components/ui/text/Text';
+import { useSheetOpen } from '@/hooks/useSheetOpen';
+import type { FrameRange } from '@/lib/project/model';
+import { useConnected } from '@/store/connection';
+import { useEditorStore } from '@/store/editor';
+import {
+  addBackwards,
+  changeTempo,
+  deleteRange,
+  duplicateRange,
+  endSelecting,
+  playRange,
+  selectAll,
+} from '@/store/ranges';
+import { space, useWindowShape } from '@/theme/metrics';
+import { rangeTitle } from './groupText';
+import { useRangeLength } from './useRangeLength';
+
+/** The window widths, at the usual text size, from which more words and then all the tools fit. */
+const WIDE = 1000;
+const WIDEST = 1240;
+
+function useRoom() {
+  const { tablet, width, panelScale } = useWindowShape();
+  const room = tablet ? width / panelScale : 0;
+  return { tablet, wide: room >= WIDE, widest: room >= WIDEST };
+}
+
+/** Takes the toolbar's place while frames are being selected. Play and Stop keep their order. */
+export function RangeToolbar() {
+  const { t } = useTranslation();
+  const { wide } = useRoom();
+  const connected = useConnected();
+  const range = useEditorStore((state) => state.selection.range);
+  return (
+    <Row style={!wide && styles.tight}>
+      <EndButton />
+      <Button
+        testID="play-range"
+        look="primary"
+        icon="play"
+        iconOnly={!wide}
+        label={t('range.play')}
+        disabled={!connected || !range}
+        onPress={playRange}
+        style={styles.snug}
+      />
+      <StopButton
+        testID="stop"
+        icon="stop"
+        iconOnly={!wide}
+        label={t('common.stop')}
+        style={styles.snug}
+      />
+      <View style={styles.summary}>{range && <Summary range={range} />}</View>
+      {range ? (
+        <Tools />
+      ) : (
+        <Button testID="select-all" label={t('range.all')} onPress={selectAll} />
+      )}
+    </Row>
+  );
+}
+
+function EndButton() {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const covered = useSheetOpen();
+  useKeyPress(({ key }) => key === 'Escape' && focused && !covered, endSelecting);
+  return (
+    <Button
+      testID="end-select"
+      icon="close"
+      iconOnly
+      label={t('range.end')}
+      onPress={endSelecting}
+    />
+  );
+}
+
+function Summary({ range }: { range: FrameRange }) {
+  const { t } = useTranslation();
+  const { wide } = useRoom();
+  const length = useRangeLength(range);
+  const title = rangeTitle(t, range);
+  const numbers = [...new Set([range.first + 1, range.last + 1])].join('–');
+  return (
+    <View
+      testID="range-summary"
+      role="status"
+      accessible
+      aria-live="polite"
+      aria-label={`${title}, ${length}`}
+    >
+      <Text size="small" bold numberOfLines={1}>
+        {wide ? title : numbers}
+      </Text>
+      <Text size="small" color="secondary" tabular numberOfLines={1}>
+        {length}
+      </Text>
+    </View>
+  );
+}
+
+/** As many tools as fit in the row. More has the rest. */
+function Tools() {
+  const { t } = useTranslation();
+  const { tablet, wide, widest } = useRoom();
+  const projectId = useEditorStore((state) => state.projectId);
+  const opening = (sheet: 'repeat' | 'turn-steadily' | 'range-options') => () =>
+    router.navigate(`/project/${projectId}/${sheet}`);
+  return (
+    <>
+      <Tool testID="repeat-range" label={t('range.repeat')} onPress={opening('repeat')} />
+      {wide && (
+        <Tool testID="duplicate-range" label={t('common.duplicate')} onPress={duplicateRange} />
+      )}
+      {tablet && (
+        <>
+          <Tool testID="slower" label={t('range.slower')} onPress={() => changeTempo('slower')} />
+          <Tool testID="faster" label={t('range.faster')} onPress={() => changeTempo('faster')} />
+          <Tool testID="add-backwards" label={t('range.backwards')} onPress={addBackwards} />
+        </>
+      )}
+      {widest && (
+        <>
+          <Tool
+            testID="turn-steadily"
+            label={t('range.steadily')}
+            onPress={opening('turn-steadily')}
+          />
+          <Tool testID="delete-range" label={t('common.delete')} onPress={deleteRange} />
+        </>
+      )}
+      <Button
+        testID="range-more"
+        icon="menu"
+        iconOnly
+        label={t('range.more')}
+        onPress={opening('range-options')}
+      />
+    </>
+  );
+}
+
+function Tool(props: ComponentProps<typeof Button>) {
+  return <Button {...props} style={styles.snug} />;
+}
+
+const styles = StyleSheet.create({
+  tight: { gap: space.xs },
+  snug: { paddingHorizontal: 10 },
+  summary: { flex: 1 },
+});
