@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { PORTS } from '@/lib/kit';
 import { rangeOf } from '@/lib/project/model';
-import { motor, project } from './projects';
+import { motor, project, withGroups } from './projects';
 
 export const arbitraryMotor = (port) =>
   fc
@@ -28,4 +28,23 @@ export const arbitraryProject = fc
     return fc
       .array(fc.tuple(durationMs, targets), { minLength: 1, maxLength: 6 })
       .map((frames) => project(motors, frames));
+  });
+
+const arbitraryRun = fc.record({
+  gap: fc.nat(1),
+  length: fc.integer({ min: 1, max: 4 }),
+  times: fc.integer({ min: 1, max: 4 }),
+});
+
+/** The same, with up to three groups, side by side or apart. */
+export const arbitraryGroupedProject = fc
+  .tuple(arbitraryProject, fc.array(arbitraryRun, { minLength: 1, maxLength: 3 }))
+  .map(([plain, runs]) => {
+    let last = 0;
+    const groups = runs.map(({ gap, length, times }) => {
+      const first = last + gap + 1;
+      last = first + length - 1;
+      return [first, last, times];
+    });
+    return withGroups(plain, ...groups.filter(([first]) => first <= plain.frames.length));
   });

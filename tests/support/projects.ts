@@ -46,6 +46,14 @@ export function withGroups(plain, ...groups) {
   };
 }
 
+/** A project's groups as `[first, last, times]`, from left to right. */
+export function groupsOf({ frames, groups }) {
+  const numberOf = (frameId) => frames.findIndex(({ id }) => id === frameId) + 1;
+  return groups
+    .map(({ frameIds, times }) => [numberOf(frameIds[0]), numberOf(frameIds.at(-1)), times])
+    .sort(([a], [b]) => a - b);
+}
+
 /** All twelve motors, each changing in every frame. Frames carry their number as a note. */
 export function largeProject(frameCount, overrides = {}) {
   const motors = [...PORTS.servo, ...PORTS.dc].map((port) => motor(port));

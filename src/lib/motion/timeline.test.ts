@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { motor, project } from '../../../tests/support/projects';
+import { largeProject, motor, project, withGroups } from '../../../tests/support/projects';
 import { movesAnything, summariseFrame } from './frameSummary';
-import { placeAt, timelineOf, valueAt } from './timeline';
+import { placeAt, placeOf, storedAt, timelineOf, valueAfter, valueAt } from './timeline';
 
 const [servo, wheel] = [motor('S1'), motor('M1')];
 const timeline = timelineOf(
@@ -37,4 +37,37 @@ test('a summary puts changed motors first', () => {
   ]);
   expect(movesAnything(timeline)).toBe(true);
   expect(movesAnything(timelineOf(project([servo], [[100]])))).toBe(false);
+});
+
+test('every pass of a group has its places, and the total counts them all', () => {
+  const grouped = timelineOf(withGroups(project([], Array(5).fill([100])), [4, 4, 2], [2, 3, 3]));
+  const played = grouped.frames.map((_, place) => storedAt(grouped, place));
+  expect(played.map(({ index }) => index)).toEqual([0, 1, 2, 1, 2, 1, 2, 3, 3, 4]);
+  expect(played.map(({ pass }) => pass)).toEqual([1, 1, 1, 2, 2, 3, 3, 1, 2, 1]);
+  expect(played.map(({ index, pass }) => placeOf(grouped, index, pass))).toEqual([
+    ...played.keys(),
+  ]);
+  expect(grouped.totalMs).toBe(1000);
+});
+
+test('a project has one timeline, whatever Loop says', () => {
+  const grouped = withGroups(largeProject(3), [1, 2, 4]);
+  expect(timelineOf({ ...grouped, loop: true })).toBe(timelineOf(grouped));
+  expect(timelineOf({ ...grouped, groups: [] }).frames).toHaveLength(3);
+});
+
+test('a speed held through 4,000 frames is found without reading them', () => {
+  const held = project([wheel], [[100, { M1: 60 }], ...Array(199).fill([100, { M1: 'hold' }])]);
+  let reads = 0;
+  const frames = held.frames.map(({ values, ...frame }) => ({
+    ...frame,
+    get values() {
+      reads++;
+      return values;
+    },
+  }));
+  const long = timelineOf(withGroups({ ...held, frames }, [2, 200, 20]));
+  reads = 0;
+  expect(valueAfter(long, wheel, long.frames.length - 1)).toBe(60);
+  expect(reads).toBeLessThan(5);
 });

@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { largeProject, motor, project, withGroups } from '../../../tests/support/projects';
+import {
+  groupsOf,
+  largeProject,
+  motor,
+  project,
+  withGroups,
+} from '../../../tests/support/projects';
 import { addFrame, deleteFrame, duplicateFrame, moveFrame, saveFrame } from './frameEdits';
 import { NAME_LENGTH } from './model';
 import { countClampedFrames, freePorts, nextMotor, removeMotor, saveMotor } from './motorEdits';
@@ -90,6 +96,91 @@ describe('frames', () => {
       values: { S1: { target: 180, hold: false }, M1: { target: -100, hold: false } },
     });
     expect(frames[1]).toBe(arm.frames[1]);
+  });
+});
+
+describe('frames in a group', () => {
+  const walk = withGroups(largeProject(6), [2, 4, 3], [6, 6, 2]);
+
+  test.each([
+    [
+      '"+" adds outside',
+      addFrame(walk, 'new'),
+      [
+        [2, 4, 3],
+        [6, 6, 2],
+      ],
+    ],
+    [
+      'a duplicate of its last frame joins',
+      duplicateFrame(walk, 'frame-4', 'new'),
+      [
+        [2, 5, 3],
+        [7, 7, 2],
+      ],
+    ],
+    [
+      'a duplicate of the frame before does not',
+      duplicateFrame(walk, 'frame-1', 'new'),
+      [
+        [3, 5, 3],
+        [7, 7, 2],
+      ],
+    ],
+    [
+      'one dropped inside joins',
+      moveFrame(walk, 'frame-5', 2),
+      [
+        [2, 5, 3],
+        [6, 6, 2],
+      ],
+    ],
+    [
+      'one dropped beside it does not',
+      moveFrame(walk, 'frame-5', 1),
+      [
+        [3, 5, 3],
+        [6, 6, 2],
+      ],
+    ],
+    [
+      'one moved to its end stays',
+      moveFrame(walk, 'frame-2', 3),
+      [
+        [2, 4, 3],
+        [6, 6, 2],
+      ],
+    ],
+    [
+      'one moved to its start stays',
+      moveFrame(walk, 'frame-4', 1),
+      [
+        [2, 4, 3],
+        [6, 6, 2],
+      ],
+    ],
+    [
+      'one dragged out leaves',
+      moveFrame(walk, 'frame-3', 4),
+      [
+        [2, 3, 3],
+        [6, 6, 2],
+      ],
+    ],
+    ['one dragged into another changes over', moveFrame(walk, 'frame-6', 2), [[2, 5, 3]]],
+    [
+      'a deleted one leaves',
+      deleteFrame(walk, 'frame-2'),
+      [
+        [2, 3, 3],
+        [5, 5, 2],
+      ],
+    ],
+    ['an empty group goes', deleteFrame(walk, 'frame-6'), [[2, 4, 3]]],
+  ])('%s', (_, edited, groups) => expect(groupsOf(edited)).toEqual(groups));
+
+  test('saving one leaves the groups as they were', () => {
+    expect(saveFrame(walk, { ...walk.frames[2], note: 'Step' }).groups).toBe(walk.groups);
   });
 });
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { arbitraryProject } from '../../../tests/support/arbitraryProject';
+import { arbitraryGroupedProject } from '../../../tests/support/arbitraryProject';
 import { version } from '../../../tests/support/launchStorage';
-import { motor, project } from '../../../tests/support/projects';
+import { largeProject, motor, project, withGroups } from '../../../tests/support/projects';
 import { PORTS } from '@/lib/kit';
 import { MAX_FILE_BYTES } from './fileStore';
 import { projectCodec } from './projectCodec';
@@ -14,7 +14,7 @@ const roundTrip = (saved) => codec.fromRecords(throughJson(codec.toRecords(saved
 it('gives back any legal project', () => {
   const name = fc.string({ unit: 'binary', minLength: 1, maxLength: 40 }).filter((t) => t.trim());
   fc.assert(
-    fc.property(arbitraryProject, name, fc.boolean(), (generated, name, loop) => {
+    fc.property(arbitraryGroupedProject, name, fc.boolean(), (generated, name, loop) => {
       const saved = { ...generated, name, loop };
       expect(roundTrip(saved)).toEqual(saved);
     }),
@@ -67,4 +67,36 @@ it.each(
   const records = codec.toRecords(version('Arm'));
   spoil(records);
   expect(codec.fromRecords(records)).toBeUndefined();
+});
+
+it.each(
+  Object.entries({
+    'overlaps another': ([, group]) => group.frameIds.unshift('frame-3'),
+    'lies inside another': ([, group]) => (group.frameIds = ['frame-2']),
+    'has a gap': ([group]) => group.frameIds.splice(1, 1),
+    'is out of order': ([group]) => group.frameIds.reverse(),
+    'begins with a missing frame': ([group]) => group.frameIds.unshift('frame-9'),
+    'ends with a missing frame': ([, group]) => group.frameIds.push('frame-9'),
+    'names a frame twice': ([, group]) => group.frameIds.push('frame-5'),
+    'is empty': ([group]) => (group.frameIds = []),
+    'has the id of another': ([, group]) => (group.id = 'group-1'),
+    'belongs to another project': ([group]) => (group.projectId = 'project-2'),
+    'never plays': ([group]) => (group.times = 0),
+    'plays 21 times': ([group]) => (group.times = 21),
+    'plays 2.5 times': ([group]) => (group.times = 2.5),
+    'has a name of 21 characters': ([group]) => (group.name = '🤖'.repeat(21)),
+  }),
+)('rejects a group that %s', (_, spoil) => {
+  const records = codec.toRecords(
+    withGroups(largeProject(5), [1, 3, 20, '🤖'.repeat(20)], [4, 5, 1]),
+  );
+  expect(codec.fromRecords(records)).toBeDefined();
+  spoil(records.groups);
+  expect(codec.fromRecords(records)).toBeUndefined();
+});
+
+it('needs the list of groups in every format but the first', () => {
+  const { groups, ...records } = codec.toRecords(version('Arm'));
+  expect(codec.fromRecords({ ...records, format: 1 })).toEqual(version('Arm'));
+  expect(codec.fromRecords({ ...records, format: 2 })).toBeUndefined();
 });
