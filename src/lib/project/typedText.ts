@@ -2,6 +2,13 @@ import type { TextLength } from './model';
 
 export type TextProblem = 'empty' | 'tooLong';
 
+/** The last is the blank Braille pattern, which is passed around as an "invisible name". */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
+}
+
 /** Code points, so that an emoji or a rare Chinese character counts once. */
 export function lengthOf(text: string): number {
   return Array.from(text).length;
@@ -15,5 +22,5 @@ export function lengthProblem(text: string, { min, max }: TextLength): TextProbl
 }
 
 export function textProblem(typed: string, length: TextLength): TextProblem | null {
-  return lengthProblem(typed, length);
+  return length.min > 0 && isBlank(typed) ? 'empty' : lengthProblem(typed, length);
 }
