@@ -56,6 +56,21 @@ test.each([
   [['zh-Hant-CN'], 'zh-Hant'],
   [['zh-SG'], 'zh-Hans'],
   [['zh'], 'zh-Hans'],
+  [['yue', 'en-GB'], 'zh-Hant'],
+  [['yue-Hant-HK'], 'zh-Hant'],
+  [['zh-yue'], 'zh-Hant'],
+  [['yue-Hans-CN'], 'zh-Hans'],
 ])('a device set to %j gets %s', (tags, language) => {
   expect(systemLanguage(tags.map((languageTag) => ({ languageTag })))).toBe(language);
+});
+
+test.each([
+  ['en', 'GB', /^15 Jun 2027.* 15:05$/],
+  ['en', 'HK', /^15 Jun 2027.* 3:05\spm$/i],
+  ['en', 'US', /^Jun 15, 2027.* 3:05\sPM$/],
+  ['en', null, /^Jun 15, 2027/],
+  ['en', 'EEA', /^Jun 15, 2027/],
+  ['zh-Hant', 'GB', /^2027年6月15日/],
+])('a date in %s for the region %s', (language, region, expected) => {
+  expect(formatDateTime('2027-06-15T15:05:00', language, region)).toMatch(expected);
 });
