@@ -6,7 +6,11 @@ const path = require('node:path');
 const LAYERS = ['app', 'components', 'hooks', 'store', 'lib'].map((name) => `src/${name}`);
 
 /** The only files in lib that may touch a platform. */
-const ADAPTERS = ['src/lib/transports/**', 'src/lib/**/*.web.ts', 'src/lib/storage/files.ts'];
+const ADAPTERS = [
+  'src/lib/transports/**',
+  'src/lib/**/*.web.ts',
+  'src/lib/storage/{files,exchange}.ts',
+];
 
 const root = path.dirname(require.resolve('../package.json'));
 

@@ -5,10 +5,11 @@
  */
 
 const ROOT = 'file:///documents/';
+const CACHE = 'file:///cache/';
 
 /** Global, so that it outlives `jest.resetModules()` as a disk outlives the app. */
 export const disk = (globalThis.fakeDisk ??= {
-  /** Text by path within the document folder, such as `projects/<id>.json`. */
+  /** Text by path within the document folder, such as `projects/<id>.json`, or else by URI. */
   files: new Map(),
   folders: new Set(),
   /** While true, a write stops half-way and throws. */
@@ -36,7 +37,9 @@ function change(apply) {
 const folderOf = (path) => path.slice(0, path.lastIndexOf('/') + 1);
 
 const hasFolder = (path) =>
-  path === '' || disk.folders.has(path) || [...disk.files.keys()].some((p) => p.startsWith(path));
+  ['', CACHE].includes(path) ||
+  disk.folders.has(path) ||
+  [...disk.files.keys()].some((p) => p.startsWith(path));
 
 class Entry {
   constructor(...parts) {
@@ -45,7 +48,7 @@ class Entry {
   }
 
   get path() {
-    return this.uri.slice(ROOT.length);
+    return this.uri.replace(ROOT, '');
   }
 
   get name() {
@@ -90,7 +93,7 @@ export class File extends Entry {
   }
 
   get parentDirectory() {
-    return new Directory(ROOT, folderOf(this.path));
+    return new Directory(folderOf(this.uri));
   }
 
   textSync() {
@@ -98,8 +101,8 @@ export class File extends Entry {
     return disk.files.get(this.path);
   }
 
-  async text() {
-    return this.textSync();
+  async bytes() {
+    return new Uint8Array(Buffer.from(this.textSync()));
   }
 
   write(text) {
@@ -118,9 +121,18 @@ export class File extends Entry {
     });
   }
 
-  moveSync(target, { overwrite = false } = {}) {
-    if (target.exists && !overwrite) throw new Error(`${target.uri} already exists`);
-    if (target.exists) target.delete();
+  makeWay({ overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`);
+    if (this.exists) this.delete();
+  }
+
+  copySync(target, options) {
+    target.makeWay(options);
+    target.write(this.textSync());
+  }
+
+  moveSync(target, options) {
+    target.makeWay(options);
     const text = this.textSync();
     change(() => {
       disk.files.delete(this.path);
@@ -130,4 +142,4 @@ export class File extends Entry {
   }
 }
 
-export const Paths = { document: new Directory(ROOT) };
+export const Paths = { document: new Directory(ROOT), cache: new Directory(CACHE) };
