@@ -12,6 +12,9 @@ export const MAIN = 'projects/project-1.json';
 export const TMP = `${MAIN}.tmp`;
 export const BAK = `${MAIN}.bak`;
 export const DAMAGED = `${MAIN}.damaged`;
+export const DELETED = `${MAIN}.deleted`;
+
+export const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
 
 /** Versions of one project, told apart by name. */
 export const version = (name, overrides = {}) =>

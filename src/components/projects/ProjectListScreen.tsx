@@ -1,42 +1,43 @@
-import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/routing/SheetHost';
-import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/text/EmptyState';
 import { useProjectsStore } from '@/store/projects';
+import { useSharingStore } from '@/store/sharing';
 import { space, useWindowShape } from '@/theme/metrics';
+import { ListActions } from './ListActions';
+import { SharingMessage, StorageMessages } from './ListMessages';
 import { ProjectCard } from './ProjectCard';
-import { UnopenedProjects } from './UnopenedProjects';
 
 const CARD_MIN_WIDTH = 320;
 
 export function ProjectListScreen() {
   const { t } = useTranslation();
-  const { width, gutter, tablet, panelScale } = useWindowShape();
+  const { width, gutter, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
-  const projects = useProjectsStore((state) => state.projects);
-  const unlisted = useProjectsStore((state) => state.unlisted);
-  const noProjects = projects.length === 0 && !unlisted;
+  const { projects, unopened, unlisted } = useProjectsStore();
+  const report = useSharingStore((state) => state.report);
+  const list = useRef<FlatList>(null);
+  const cards = [...projects, ...unopened];
+  const noProjects = cards.length === 0 && !unlisted;
   const columns = Math.max(1, Math.floor(width / (CARD_MIN_WIDTH * panelScale)));
 
-  const newProject = (
-    <Button
-      look="primary"
-      icon="add"
-      label={t('projects.new')}
-      onPress={() => router.navigate('/new-project')}
-    />
-  );
+  // New cards and messages arrive at the top, which may be scrolled away.
+  const newestId = projects[0]?.id;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestId, report]);
 
   return (
     <SheetHost>
       <FlatList
+        ref={list}
         // A list cannot change its columns in place.
         key={columns}
         numColumns={columns}
-        data={projects}
+        data={cards}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
@@ -49,8 +50,9 @@ export function ProjectListScreen() {
         ]}
         ListHeaderComponent={
           <View style={[styles.cell, styles.header]}>
-            <UnopenedProjects />
-            {!noProjects && <View style={tablet && styles.start}>{newProject}</View>}
+            {!noProjects && <ListActions />}
+            <SharingMessage />
+            <StorageMessages />
           </View>
         }
         ListEmptyComponent={
@@ -60,7 +62,7 @@ export function ProjectListScreen() {
               title={t('projects.emptyTitle')}
               text={t('projects.emptyText')}
             >
-              {newProject}
+              <ListActions />
             </EmptyState>
           ) : null
         }
@@ -73,5 +75,4 @@ const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   cell: { padding: space.xs },
   header: { gap: space.sm, paddingBottom: space.sm },
-  start: { alignSelf: 'flex-start' },
 });

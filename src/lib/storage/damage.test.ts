@@ -3,6 +3,8 @@ import { disk, File } from '../../../tests/support/fakeFileSystem';
 import {
   BAK,
   DAMAGED,
+  daysAgo,
+  DELETED,
   launchStorage,
   MAIN,
   textOf,
@@ -12,7 +14,7 @@ import {
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 
 const good = textOf(version('good'), 1);
-const newer = '{"format":2,"scenes":[]}';
+const newer = '{"format":3,"scenes":[]}';
 const huge = good + ' '.repeat(6_000_000);
 const other = { 'projects/project-2.json': textOf(version('other', { id: 'project-2' }), 1) };
 
@@ -28,17 +30,41 @@ describe('a project that cannot be opened', () => {
     ['newerFormat', 'a newer spare', { [MAIN]: good, [BAK]: newer }],
   ];
 
-  it.each(CASES)('is reported as %s and kept until deleted: %s', async (reason, _, stored) => {
-    disk.reset({ ...stored, ...other });
-    const { storage, names, unopened } = await launchStorage();
-    expect(names).toEqual(['other']);
-    expect(unopened).toEqual([{ id: 'project-1', reason }]);
-    expect(Object.fromEntries(disk.files)).toEqual({ ...stored, ...other });
+  it.each(CASES)(
+    'is reported as %s and kept until it leaves the bin: %s',
+    async (reason, _, stored) => {
+      disk.reset({ ...stored, ...other });
+      const { storage, names, unopened } = await launchStorage();
+      expect(names).toEqual(['other']);
+      expect(unopened).toMatchObject([{ id: 'project-1', reason }]);
+      expect(Object.fromEntries(disk.files)).toEqual({ ...stored, ...other });
 
-    storage.deleteProject('project-1');
-    await storage.flush();
-    expect(Object.fromEntries(disk.files)).toEqual(other);
-  });
+      storage.deleteProject('project-1');
+      await storage.flush();
+      expect(await launchStorage()).toMatchObject({
+        unopened: [],
+        binned: [{ project: unopened[0] }],
+      });
+      expect(Object.fromEntries(disk.files)).toMatchObject(stored);
+
+      disk.files.set(DELETED, daysAgo(31));
+      await launchStorage();
+      expect(Object.fromEntries(disk.files)).toEqual(other);
+    },
+  );
+
+  it.each([
+    [{ [MAIN]: good.slice(0, 200) }, 'good', MAIN],
+    [{ [MAIN]: '', [BAK]: good.slice(0, 200) }, 'good', MAIN],
+    [{ [MAIN]: good, [TMP]: newer }, 'good', TMP],
+    [{ [BAK]: '{' }, '', BAK],
+  ])(
+    'has the name that is left in any copy, and the file at fault: %#',
+    async (stored, name, path) => {
+      disk.reset(stored);
+      expect((await launchStorage()).unopened).toMatchObject([{ name, path }]);
+    },
+  );
 
   it('is never read into memory if it is oversized', async () => {
     disk.reset({ [MAIN]: huge });
@@ -60,11 +86,12 @@ describe('a project that cannot be opened', () => {
   });
 });
 
-it('opens a damaged project from its spare, and sets the damaged file aside', async () => {
+it('opens a damaged project from its spare, says so once, and sets the file aside', async () => {
   const illegal = textOf(version('later'), 2).replace('"angle":120', '"angle":999');
   disk.reset({ [MAIN]: illegal, [BAK]: good });
-  const { storage, names, unopened } = await launchStorage();
-  expect({ names, unopened }).toEqual({ names: ['good'], unopened: [] });
+  expect(await launchStorage()).toMatchObject({ names: ['good'], fromSpare: ['project-1'] });
+  const { storage, ...again } = await launchStorage();
+  expect(again).toMatchObject({ names: ['good'], unopened: [], fromSpare: [] });
 
   storage.saveProject(version('new'));
   await storage.flush();

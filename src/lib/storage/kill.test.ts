@@ -1,8 +1,11 @@
+import { uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { disk } from '../../../tests/support/fakeFileSystem';
 import {
   BAK,
   DAMAGED,
+  daysAgo,
+  DELETED,
   launchStorage,
   MAIN,
   textOf,
@@ -27,6 +30,9 @@ const STARTS = {
 
 const save = (name) => (storage) => storage.saveProject(version(name));
 const remove = (storage) => storage.deleteProject('project-1');
+const restore = (storage) => storage.restoreProject('project-1');
+const onlyStart = () => {};
+const inBin = (start, days) => ({ ...start, [DELETED]: daysAgo(days) });
 
 /** The disk after `act` is killed at each of its changes in turn, and last after it completes. */
 async function everyKill(start, act) {
@@ -43,11 +49,13 @@ async function everyKill(start, act) {
   return disks;
 }
 
-/** What the project list shows on starting from this disk. */
+/** What the project list and the bin show on starting from this disk. */
 async function shown(start) {
   disk.reset(start);
-  const { names, unopened } = await launchStorage();
-  return [...names, ...unopened.map(({ reason }) => reason)].join() || 'nothing';
+  const { projects, unopened, binned } = await launchStorage();
+  const word = ({ name, reason }) => reason ?? name;
+  const listed = [...projects, ...unopened].map(word);
+  return [...listed, ...binned.map(({ project }) => `${word(project)} in bin`)].join() || 'nothing';
 }
 
 /** What the list shows as the kill comes later and later, without repeats. */
@@ -73,17 +81,47 @@ describe.each(Object.entries({ 'no file': {}, ...STARTS }))('starting from %s', 
     }
   });
 
-  it('a kill at every step of a delete never brings an older version back', async () => {
+  it('a kill at every step of a delete leaves the project listed or in the bin', async () => {
+    const disks = await everyKill(start, (storage) => {
+      save('new')(storage);
+      remove(storage);
+    });
+    expect(await outcomes(disks)).toEqual([await shown(start), 'new', 'new in bin']);
+  });
+
+  it('so does a kill at every step of a restore, after a kill at every step of the delete', async () => {
+    for (const killed of await everyKill(start, remove)) {
+      const expected = uniq([await shown(killed), await shown(start), 'new']);
+      const disks = await everyKill(killed, (storage) => {
+        restore(storage);
+        save('new')(storage);
+      });
+      expect(await outcomes(disks)).toEqual(expected);
+    }
+  });
+
+  it('a kill at every step of emptying the bin never brings anything back', async () => {
     for (const killed of await everyKill(start, save('new'))) {
-      const before = await shown(killed);
-      const disks = await everyKill(killed, remove);
-      expect(await outcomes(disks)).toEqual([...new Set([before, 'nothing'])]);
+      const before = await shown(inBin(killed, 1));
+      const disks = await everyKill(inBin(killed, 31), onlyStart);
+      expect(await outcomes(disks)).toEqual(['nothing']);
       expect(disks.at(-1)).toEqual({});
+
+      const withClockSetBack = disks.map((each) => (DELETED in each ? inBin(each, 1) : each));
+      expect(await outcomes(withClockSetBack)).toEqual(uniq([before, 'nothing']));
     }
   });
 });
 
-it('a kill while deleting an oversized project does not open its spare', async () => {
-  const disks = await everyKill({ [MAIN]: ' '.repeat(6_000_000), [BAK]: older }, remove);
-  expect(await outcomes(disks)).toEqual(['oversized', 'nothing']);
+it('a kill while erasing an oversized project does not open its spare', async () => {
+  const start = inBin({ [MAIN]: ' '.repeat(6_000_000), [BAK]: older }, 31);
+  const disks = (await everyKill(start, onlyStart)).map((each) => inBin(each, 1));
+  expect(await outcomes(disks)).toEqual(['oversized in bin', 'nothing']);
+});
+
+it('an interrupted save is never reported as damage', async () => {
+  for (const killed of await everyKill(STARTS['a spare'], save('new'))) {
+    disk.reset(killed);
+    expect((await launchStorage()).fromSpare).toEqual([]);
+  }
 });

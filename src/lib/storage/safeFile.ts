@@ -1,9 +1,10 @@
-import { surveyCopies, type Copies, type Survey } from './copies';
+import { surveyCopies, type Copies, type Copy, type Survey } from './copies';
 import type { FileContent, FileStore } from './fileStore';
 import { fileText, type Codec } from './format';
 
 /** One stored value. Wherever the app is killed, the old value or the new one is left. */
 export interface SafeFile<Value> {
+  paths: Record<Copy, string>;
   /** Judges files that have already been read. Changes nothing on disk. */
   openFrom(contents: ReadonlyMap<string, FileContent | undefined>): Survey<Value>;
   open(): Promise<Survey<Value>>;
@@ -28,6 +29,7 @@ export function createSafeFile<Value>(
   const tmp = `${main}.tmp`;
   const bak = `${main}.bak`;
   const damaged = `${main}.damaged`;
+  const paths = { main, tmp, bak };
 
   /** While this is known, a save begins with the write that makes it durable, and reads nothing. */
   let tidy: Tidy | undefined;
@@ -39,9 +41,9 @@ export function createSafeFile<Value>(
 
   function judge(copies: Copies): Survey<Value> {
     const survey = surveyCopies(copies, codec);
-    const { newest, problem } = survey;
+    const { newest, fault } = survey;
     const hasMain = copies.main !== undefined;
-    const isTidy = !problem && copies.tmp === undefined && hasMain === (newest?.copy === 'main');
+    const isTidy = !fault && copies.tmp === undefined && hasMain === (newest?.copy === 'main');
     tidy = isTidy ? { revision: newest?.revision ?? 0, hasMain } : undefined;
     return survey;
   }
@@ -49,18 +51,21 @@ export function createSafeFile<Value>(
   /** Finishes or clears what a kill or a failure left. Undefined for files of a newer format. */
   async function tidyUp(): Promise<Tidy | undefined> {
     const copies = await readCopies();
-    const { newest, problem } = surveyCopies(copies, codec);
-    if (problem === 'newerFormat') return undefined;
+    const { newest, fault } = surveyCopies(copies, codec);
+    if (fault?.problem === 'newerFormat') return undefined;
 
     if (copies.main !== undefined && newest?.copy !== 'main') {
       const mainAlone = surveyCopies({ ...copies, tmp: undefined }, codec);
       await files.move(main, mainAlone.newest?.copy === 'main' ? bak : damaged);
     }
-    await (newest?.copy === 'tmp' ? files.move(tmp, main) : files.remove([tmp]));
-    return { revision: newest?.revision ?? 0, hasMain: !!newest && newest.copy !== 'bak' };
+    if (newest && newest.copy !== 'main') await files.move(paths[newest.copy], main);
+    await files.remove([tmp]);
+    return { revision: newest?.revision ?? 0, hasMain: newest !== undefined };
   }
 
   return {
+    paths,
+
     openFrom: (contents) =>
       judge({ main: contents.get(main), tmp: contents.get(tmp), bak: contents.get(bak) }),
 
@@ -86,7 +91,7 @@ export function createSafeFile<Value>(
       const found = tidy ? {} : surveyCopies(await readCopies(), codec);
       tidy = undefined;
       // The newest copy is the last to go, or a kill would bring an older one back.
-      const last = found.newest && !found.problem ? { main, tmp, bak }[found.newest.copy] : main;
+      const last = found.newest && !found.fault ? paths[found.newest.copy] : main;
       await files.remove([...[damaged, tmp, bak, main].filter((path) => path !== last), last]);
     },
   };

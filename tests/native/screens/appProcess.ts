@@ -6,11 +6,14 @@ import { disk } from '../../support/fakeFileSystem';
 
 /** These are loaded once: they are slow to load, and React and the native fakes must stay single. */
 const LIBRARIES = [
+  'es-toolkit',
   'expo-constants',
+  'expo-document-picker',
   'expo-font',
   'expo-keep-awake',
   'expo-localization',
   'expo-router',
+  'expo-sharing',
   'expo-status-bar',
   'react',
   'react-native',
@@ -24,10 +27,18 @@ const LIBRARIES = [
 
 const BLUETOOTH_EVENTS = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'DisconnectionEvent'];
 
-for (const name of LIBRARIES) {
+function loadOnce(name) {
   const library = require(name);
   jest.doMock(name, () => library);
 }
+
+LIBRARIES.forEach(loadOnce);
+
+// A phone has no Buffer. Seeing one, this library would take Expo's TextDecoder for Node's.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+loadOnce('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
 
 /** Lets time pass, and the screen catch up with it. */
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -50,6 +61,9 @@ export async function killApp() {
   for (const event of BLUETOOTH_EVENTS) DeviceEventEmitter.removeAllListeners(event);
   BleManager.sharedInstance = null;
   await wait();
+  // Clearing the timers also winds the date back.
+  const today = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(today);
   disk.reset(files);
 }

@@ -27,9 +27,15 @@ Object.assign(keepAwakeModule, {
   activate: async (tag) => void wakeLocks.add(tag),
   deactivate: async (tag) => void wakeLocks.delete(tag),
 });
-Object.defineProperty(require('expo-localization'), 'getLocales', {
-  value: () => languages.map((languageTag) => ({ languageTag })),
-});
+for (const name of ['getLocales', 'useLocales']) {
+  Object.defineProperty(require('expo-localization'), name, {
+    value: () =>
+      languages.map((languageTag) => ({
+        languageTag,
+        regionCode: /[A-Z]{2}$/.exec(languageTag)?.[0] ?? null,
+      })),
+  });
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-02-01T09:00:00Z') });

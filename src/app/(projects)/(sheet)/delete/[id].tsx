@@ -1,6 +1,7 @@
 import { DeleteProjectSheet } from '@/components/projects/DeleteProjectSheet';
 import { RouteProject } from '@/components/projects/RouteProject';
+import { findListed } from '@/store/projects';
 
 export default function DeleteProjectRoute() {
-  return <RouteProject sheet={DeleteProjectSheet} />;
+  return <RouteProject find={findListed} sheet={DeleteProjectSheet} />;
 }

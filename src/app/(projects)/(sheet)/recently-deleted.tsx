@@ -1,0 +1,1 @@
+export { RecentlyDeletedSheet as default } from '@/components/projects/RecentlyDeletedSheet';
