@@ -113,7 +113,7 @@ export const ranges = inEveryLanguage({
   },
   zhHans: {
     range: {
-      title: '第 {{first}} 至 {{last}} 帧',
+      title: '第 {{first}} 到 {{last}} 帧',
       end: '结束选择',
       all: '全选',
       play: '播放这段',
