@@ -1,34 +1,28 @@
 import { LAYOUTS } from './fakeRobotModules';
+import { createPretendBoard } from './pretendBoard';
 
 const PACKET_BYTES = 20;
-const RECEIVE_BUFFER_BYTES = 63;
 
 export type Step = 'connect' | 'discover' | 'subscribe' | 'write' | 'disconnect';
 
-function standardAnswer(line) {
-  if (line === 'HELLO') return 'OK,E301,1.2';
-  return /^(STOP|S,S[1-8],\d{1,3}|D,M[1-4],-?\d{1,3})$/.test(line) ? 'OK' : 'ERR,1';
-}
-
-/** A controller behind a serial module, for both Bluetooth fakes. Any field may be set later. */
+/** The pretend board behind a serial module, for both Bluetooth fakes. Any field may be set later. */
 export function createFakeRobot({ module = 'jdy', ...overrides } = {}) {
   const faults = new Map<Step, (() => Promise<void>)[]>();
   const addFault = (step, fault) => faults.set(step, [...(faults.get(step) ?? []), fault]);
   let central = null;
-  let buffer = '';
-  let busy = false;
+  const board = createPretendBoard({
+    answer(line) {
+      robot.lines.push(line);
+      const reply = robot.answer(line);
+      return robot.silent ? null : reply;
+    },
+  });
 
-  function runLine(line) {
-    robot.lines.push(line);
-    const [command, port, speed] = line.split(',');
-    if (command === 'STOP') robot.turning.clear();
-    if (command === 'D') robot.turning[speed === '0' ? 'delete' : 'add'](port);
-
-    const reply = robot.silent ? null : robot.answer(line);
-    if (reply === null) return;
+  function passOnReplies() {
+    const replies = board.runUntil(performance.now()).replaceAll('\n', '\r\n');
     const askedBy = central;
-    const send = () => central === askedBy && robot.notify(`${reply}\r\n`);
-    if (robot.replyDelayMs > 0) setTimeout(send, robot.replyDelayMs);
+    const send = () => central === askedBy && robot.notify(replies);
+    if (replies && robot.replyDelayMs > 0) setTimeout(send, robot.replyDelayMs);
     else send();
   }
 
@@ -42,8 +36,8 @@ export function createFakeRobot({ module = 'jdy', ...overrides } = {}) {
     silent: false,
     /** With no delay, a reply arrives before its write resolves. */
     replyDelayMs: 0,
-    /** The reply to a line, or null for none. */
-    answer: standardAnswer,
+    /** Carries out a line and gives its reply, or null for none. */
+    answer: board.run,
     /** What a write does. It resolves when this does: replace it to model a link. */
     onWrite: (text, _mode: { withResponse: boolean }): void | Promise<void> => robot.receive(text),
 
@@ -52,24 +46,23 @@ export function createFakeRobot({ module = 'jdy', ...overrides } = {}) {
     /** Every write to any characteristic: `{ text, uuid, withResponse }`. */
     writes: [],
     /** The DC ports that are running. Losing the link does not stop them. */
-    turning: new Set(),
+    get turning() {
+      return new Set(board.turning());
+    },
     connectAttempts: 0,
     isConnected: () => central !== null,
 
     /** Bytes reach the controller. */
     receive(text) {
-      buffer += text;
-      if (busy) return void (buffer = buffer.slice(0, RECEIVE_BUFFER_BYTES));
-      const lines = buffer.split('\n');
-      buffer = lines.pop();
-      lines.forEach(runLine);
+      board.receive(text, performance.now());
+      passOnReplies();
     },
     /** The controller stops reading until the result is called, so its buffer can overflow. */
     stopReading() {
-      busy = true;
+      board.blockUntil(Infinity);
       return () => {
-        busy = false;
-        robot.receive('');
+        board.blockUntil(0);
+        passOnReplies();
       };
     },
     /** Raw text goes to the app, in packets. */

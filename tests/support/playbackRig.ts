@@ -1,63 +1,58 @@
-import { createChannel } from '@/lib/link/channel';
 import { timelineOf } from '@/lib/motion/timeline';
-import { createPlayer } from '@/lib/playback/player';
-import { createLinkModel } from '../../bench/link/linkModel';
+import { INSTANT_LINK } from '../../bench/link/linkModel';
+import { connectModelApp } from '../../bench/link/modelApp';
+import { createPretendBoard } from './pretendBoard';
 import { project } from './projects';
-import { createVirtualClock } from './virtualClock';
 
 export const timeline = (motors, frames) => timelineOf(project(motors, frames));
 
-/** Takes and answers every write at once: in a microtask, or with `byTimer` in a timer of 0 ms. */
-function instantLink(clock, { byTimer = false, replyTo = () => 'OK' }) {
-  const arrivals = [];
-  const listeners = new Set();
-  return {
-    arrivals,
-    async write(text) {
-      const lines = text.split('\n').slice(0, -1);
-      arrivals.push(...lines.map((line) => ({ line, atMs: clock.now() })));
-      await (byTimer ? new Promise((resolve) => clock.after(0, resolve)) : undefined);
-      for (const reply of lines.map(replyTo)) if (reply) listeners.forEach((hear) => hear(reply));
-    },
-    onLine(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+/** For a board's `answer`: these lines are spoilt the first time, and get `reply` or none. */
+export function spoilOnce(lines, reply = null) {
+  const waiting = new Set(lines);
+  return (line, run) => (waiting.delete(line) ? reply : run(line));
 }
 
-/** The real player and channel on a virtual clock, over the link model or with no `link` an instant one. */
-export function playbackRig({ link: profile, stepMs = 100, displayFrameMs, ...options } = {}) {
-  const clock = createVirtualClock({ displayFrameMs });
-  const link = profile ? createLinkModel(profile, clock, options) : instantLink(clock, options);
-  const events = [];
-  const states = [];
-  const channel = createChannel(link, clock, (event) => events.push(event));
-  const player = createPlayer({
-    clock,
-    channel: () => channel,
-    stepMs: () => stepMs,
-    onChange: (state) => states.push(state),
-  });
+/** For a board's `answer`: every line is carried out, but not every reply gets back. */
+export const losingReplies = (isLost) => (line, run) => {
+  const reply = run(line);
+  return isLost(line) ? null : reply;
+};
+
+/**
+ * The app, connected to the pretend board over the link model, with the lines of connecting
+ * forgotten. The options are the link's and the board's.
+ */
+export async function playbackRig({ link: profile = INSTANT_LINK, stepMs = 100, ...options } = {}) {
+  const board = createPretendBoard({ ...profile, ...options });
+  const app = await connectModelApp({ profile, stepMs, board, connectingMs: 9000, ...options });
+  const writes = () => app.link.trace.flatMap(({ wrote }) => wrote ?? []);
   const arrivalsFor = (port) =>
-    link.arrivals
+    board.arrivals
       .map(({ line, atMs }) => ({ parts: line.split(','), atMs }))
       .filter(({ parts }) => parts[1] === port)
       .map(({ parts, atMs }) => ({ value: Number(parts[2]), atMs }));
 
+  function forgetLines() {
+    app.link.trace.length = board.arrivals.length = 0;
+  }
+
+  forgetLines();
   return {
-    clock,
-    link,
-    channel,
-    player,
-    events,
-    states,
+    ...app,
+    board,
+    writes,
+    forgetLines,
+    /** What the app has written, but for HELLO, which moves nothing. */
+    lines: () =>
+      writes()
+        .join('')
+        .split('\n')
+        .filter((line) => line && line !== 'HELLO'),
     arrivalsFor,
-    lines: () => link.arrivals.map(({ line }) => line),
     values: (port) => arrivalsFor(port).map(({ value }) => value),
     async playToEnd(played, playOptions = {}) {
-      player.play(played, { loop: false, ...playOptions });
-      await clock.advance(played.totalMs + 2000);
+      app.player.play(played, { loop: false, ...playOptions });
+      await app.clock.advance(played.totalMs + 20_000);
     },
   };
 }

@@ -10,8 +10,8 @@ export interface VirtualClock extends Clock {
 }
 
 /** With `displayFrameMs`, timers with a delay fire only on display frames, as they do on Android. */
-export function createVirtualClock({ displayFrameMs = 0 } = {}): VirtualClock {
-  let now = 0;
+export function createVirtualClock({ displayFrameMs = 0, startMs = 0 } = {}): VirtualClock {
+  let now = startMs;
   let timers: { dueAt: number; run: () => void }[] = [];
 
   const firingTime = (time: number) =>

@@ -12,7 +12,7 @@ const swing = timeline(motors, [
 
 describe('Loop', () => {
   it('blends from the last frame, carries hold over, and ends with its pass when turned off', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.play(swing, { loop: true });
     await rig.clock.advance(450);
     expect(rig.player.position()).toEqual({ elapsedMs: 50, looped: true });
@@ -23,7 +23,7 @@ describe('Loop', () => {
   });
 
   it('can be turned on during play', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.play(swing, { loop: false });
     await rig.clock.advance(399);
     rig.player.setLoop(true);
@@ -33,7 +33,7 @@ describe('Loop', () => {
   });
 
   it('loses no sample in 1,000 passes on late timers', async () => {
-    const rig = playbackRig({ displayFrameMs: 16.7 });
+    const rig = await playbackRig({ displayFrameMs: 16.7 });
     rig.player.play(timeline([motor('S1')], [[250, { S1: 0 }]]), { loop: true });
     await rig.clock.advance(250_050);
     expect(rig.lines()).toHaveLength(3000);
@@ -42,7 +42,7 @@ describe('Loop', () => {
 
 describe('Play', () => {
   it('reports its start, its position and its end', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     expect(rig.player.position()).toBeNull();
     await rig.playToEnd(swing);
     expect(rig.states.map(({ motion }) => motion)).toEqual(['timeline', null]);
@@ -52,7 +52,7 @@ describe('Play', () => {
   });
 
   it('tapped twice plays once', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.play(swing, { loop: false });
     await rig.clock.advance(250);
     await rig.playToEnd({ ...swing });
@@ -61,13 +61,13 @@ describe('Play', () => {
   });
 
   it('does nothing on an empty timeline', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(timeline(motors, []), { loop: true });
     expect([rig.lines(), rig.states]).toEqual([[], []]);
   });
 
   it('from a frame blends from the pose before it, sends held speeds, and loops from frame 1', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     const frames = [
       [100, { S1: 10, M1: 60 }],
       [200, { S1: 30, M1: 'hold' }],
@@ -79,10 +79,15 @@ describe('Play', () => {
   });
 
   it('can be started again from the report of its end', async () => {
-    const { clock, channel, values } = playbackRig();
+    const { clock, connection, values } = await playbackRig();
     let replays = 1;
     const onChange = ({ motion }) => !motion && replays-- && player.play(swing, { loop: false });
-    const player = createPlayer({ clock, channel: () => channel, stepMs: () => 100, onChange });
+    const player = createPlayer({
+      clock,
+      channel: connection.channel,
+      stepMs: () => 100,
+      onChange,
+    });
     player.play(swing, { loop: false });
     await clock.advance(2000);
     expect(values('S1')).toEqual([70, 50, 90, 130, 70, 50, 90, 130]);
@@ -91,11 +96,11 @@ describe('Play', () => {
 
 describe('ending a motion', () => {
   async function midSwing() {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.play(swing, { loop: true });
     await rig.clock.advance(250);
     expect(rig.lines().at(-1)).toBe('D,M1,30');
-    rig.link.arrivals.length = 0;
+    rig.forgetLines();
     return rig;
   }
 
@@ -130,13 +135,13 @@ describe('ending a motion', () => {
 
   it('follows from the loss of the link', async () => {
     const rig = await midSwing();
-    rig.channel.close();
+    rig.connection.channel().close();
     expect(rig.states.at(-1).motion).toBeNull();
     expect(rig.clock.pendingTimers()).toBe(0);
   });
 
   it('when idle, Stop sends STOP and an interruption nothing', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.interrupt();
     expect(rig.lines()).toEqual([]);
     rig.player.stop();

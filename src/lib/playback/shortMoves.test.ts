@@ -8,14 +8,14 @@ const lopsided = motor('S1', { minAngle: 20, maxAngle: 100, reversed: true });
 
 describe('Test frame', () => {
   it('sends angles once, held speeds for the duration, then zeros', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     const frames = [
       [100, { M1: 60 }],
       [700, { S1: 30, M1: 'hold' }],
     ];
     rig.player.testFrame(timeline([motor('S1'), motor('M1')], frames), 1);
     await rig.clock.advance(2000);
-    expect(rig.link.arrivals).toEqual([
+    expect(rig.board.arrivals).toEqual([
       { line: 'S,S1,30', atMs: 0 },
       { line: 'D,M1,60', atMs: 0 },
       { line: 'D,M1,0', atMs: 700 },
@@ -25,14 +25,15 @@ describe('Test frame', () => {
 
   it('ends a reversed servo with lopsided limits where Play does', async () => {
     const pastTheLimit = timeline([lopsided], [[300, { S1: 150 }]]);
-    const [played, tested] = [playbackRig(), playbackRig()];
+    const [played, tested] = [await playbackRig(), await playbackRig()];
     await played.playToEnd(pastTheLimit);
     tested.player.testFrame(pastTheLimit, 0);
+    await tested.clock.advance(0);
     expect([played.values('S1').at(-1), ...tested.values('S1')]).toEqual([80, 80]);
   });
 
   it('reaches each of eight servos once on a slow link', async () => {
-    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    const rig = await playbackRig({ link: LINKS.slow, stepMs: 20 });
     rig.player.testFrame(
       timeline(
         PORTS.servo.map((port) => motor(port)),
@@ -47,7 +48,7 @@ describe('Test frame', () => {
 
 describe('Go to start', () => {
   it('glides from where each servo was last sent, and sends an unknown one home once', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(timeline([lopsided], [[100, { S1: 40 }]]));
     rig.player.goToStart([lopsided, motor('S2', { homeAngle: 10 }), motor('M1')]);
     await rig.clock.advance(2000);
@@ -57,7 +58,7 @@ describe('Go to start', () => {
   });
 
   it('stays within limits that were narrowed since', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(timeline([motor('S1')], [[100, { S1: 180 }]]));
     rig.player.goToStart([motor('S1', { maxAngle: 120 })]);
     await rig.clock.advance(2000);
@@ -72,14 +73,14 @@ describe('trying a motor', () => {
     [{ maxAngle: 90 }, [85, 80, 75, 70, 75, 80, 85, 90]],
     [{ minAngle: 88, maxAngle: 94 }, [91, 92, 93, 94, 93, 92, 91, 90]],
   ])('moves a servo %j a little and back', async (setup, expected) => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.tryMotor(motor('S1', setup));
     await rig.clock.advance(2000);
     expect(rig.values('S1')).toEqual(expected);
   });
 
   it('runs a DC motor forward, and ends at 0', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.tryMotor(motor('M1', { reversed: true }));
     await rig.clock.advance(2000);
     expect(rig.lines()).toEqual(['D,M1,-50', 'D,M1,0']);
@@ -98,7 +99,7 @@ describe('following sliders', () => {
   }
 
   it('sends the newest angle once a step, and only of servos that moved', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await drag(rig);
     expect(rig.values('S1')).toEqual([160, 141, 121, 101, 81, 80]);
     expect(rig.values('S2')).toEqual([90]);
@@ -106,7 +107,7 @@ describe('following sliders', () => {
   });
 
   it('goes on while the sliders rest, until it is stopped', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await drag(rig);
     expect(rig.states.map(({ following }) => following)).toEqual([true]);
     rig.player.interrupt();
@@ -114,7 +115,7 @@ describe('following sliders', () => {
   });
 
   it('builds no queue on a slow link', async () => {
-    const rig = playbackRig({ link: LINKS.slow, stepMs: 20 });
+    const rig = await playbackRig({ link: LINKS.slow, stepMs: 20 });
     await drag(rig);
     expect(rig.values('S1').length).toBeLessThan(8);
     expect(rig.values('S1').at(-1)).toBe(80);

@@ -19,20 +19,20 @@ describe('servo samples', () => {
     [{ minAngle: 20, maxAngle: 100, reversed: true }, 20, 100, 50, '125 160'],
     [{}, 90, 200, 50, '90 90 90 90'],
   ])('%j to %i in %i ms at a step of %i', async (setup, target, durationMs, stepMs, expected) => {
-    const rig = playbackRig({ stepMs });
+    const rig = await playbackRig({ stepMs });
     await rig.playToEnd(timeline([motor('S1', setup)], [[durationMs, { S1: target }]]));
     expect(rig.lines()).toEqual(numbers(expected).map((angle) => `S,S1,${angle}`));
   });
 
   it('are counted from each frame’s start, with one at its end', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(timeline([motor('S1')], [[150], [250]]));
     expect(rig.arrivalsFor('S1').map(({ atMs }) => atMs)).toEqual([100, 150, 250, 350, 400]);
   });
 
   it('start at the tap on Play, even while the STOP after the handshake is on its way', async () => {
-    const rig = playbackRig({ link: LINKS.slow });
-    rig.channel.stop();
+    const rig = await playbackRig({ link: LINKS.slow });
+    rig.connection.channel().stop();
     await rig.playToEnd(sweep);
     expect(rig.lines()[0]).toBe('STOP');
     expect(rig.values('S1')).toEqual(numbers('99 108 117 126 135 144 153 162 171 180'));
@@ -60,23 +60,23 @@ describe('DC speeds', () => {
       ],
     ],
   ])('%j: %j', async (setup, speeds, expected) => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(
       timeline(
         [motor('M1', setup)],
         speeds.map((M1) => [200, { M1 }]),
       ),
     );
-    expect(rig.link.arrivals).toEqual(
+    expect(rig.board.arrivals).toEqual(
       expected.map(([atMs, speed]) => ({ atMs, line: `D,M1,${speed}` })),
     );
   });
 
   it('end in zeros after the last samples, with no STOP', async () => {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     await rig.playToEnd(timeline([motor('M1'), motor('S1'), motor('M2')], [[100, { M1: 60 }]]));
     expect(rig.lines()).toEqual(['D,M1,60', 'D,M2,0', 'S,S1,90', 'D,M1,0', 'D,M2,0']);
-    expect(rig.channel.mayBeMoving()).toBe(false);
+    expect(rig.connection.channel().mayBeMoving()).toBe(false);
     expect(rig.clock.pendingTimers()).toBe(0);
   });
 });
@@ -98,17 +98,15 @@ describe('a link that keeps up', () => {
     );
   const everyLine = [...speeds(40), ...ramp(90, -1), ...speeds(90), ...ramp(40, 1), ...speeds(0)];
 
-  it.each([
-    {},
-    { byTimer: true },
-    { displayFrameMs: 16.7 },
-    { byTimer: true, displayFrameMs: 16.7 },
-  ])('gets every line of twelve motors at a 20 ms step: %j', async (options) => {
-    const rig = playbackRig({ stepMs: 20, ...options });
-    await rig.playToEnd(twelveMotors);
-    expect(rig.lines()).toEqual(everyLine);
-    expect(rig.states.map(({ missingTurns }) => missingTurns)).toEqual([false, false]);
-  });
+  it.each([{}, { displayFrameMs: 16.7 }])(
+    'gets every line of twelve motors at a 20 ms step: %j',
+    async (options) => {
+      const rig = await playbackRig({ stepMs: 20, ...options });
+      await rig.playToEnd(twelveMotors);
+      expect(rig.lines()).toEqual(everyLine);
+      expect(rig.states.map(({ missingTurns }) => missingTurns)).toEqual([false, false]);
+    },
+  );
 
   it.each([
     ['gripper', 'slow', 100],
@@ -117,7 +115,10 @@ describe('a link that keeps up', () => {
     ['arm', 'unacknowledged', 100],
   ])('gets every line of the %s workload, if only just: %s, %i ms', async (name, link, stepMs) => {
     const played = timelineOf(projectFor(WORKLOADS[name], 1));
-    const [rig, instant] = [playbackRig({ link: LINKS[link], stepMs }), playbackRig({ stepMs })];
+    const [rig, instant] = [
+      await playbackRig({ link: LINKS[link], stepMs }),
+      await playbackRig({ stepMs }),
+    ];
     await rig.playToEnd(played);
     await instant.playToEnd(played);
     expect(rig.lines()).toEqual(instant.lines());
@@ -126,15 +127,12 @@ describe('a link that keeps up', () => {
   it.each([0, 510])(
     'still gets them all if the thread is held for 75 ms at %i ms',
     async (atMs) => {
-      const rig = playbackRig({ stepMs: 20 });
-      rig.channel.greet();
-      await rig.channel.stop();
-      await rig.clock.advance(0);
+      const rig = await playbackRig({ stepMs: 20 });
       rig.player.play(twelveMotors, { loop: false });
       if (atMs > 0) await rig.clock.advance(atMs);
       rig.clock.stall(75);
       await rig.clock.advance(3000);
-      expect(rig.lines()).toEqual(['HELLO', 'STOP', ...everyLine]);
+      expect(rig.lines()).toEqual(everyLine);
     },
   );
 });
@@ -150,7 +148,7 @@ describe('after a long stall of the thread', () => {
   );
 
   async function stallFor(stallMs) {
-    const rig = playbackRig();
+    const rig = await playbackRig();
     rig.player.play(drive, { loop: false });
     await rig.clock.advance(200);
     rig.clock.stall(stallMs);

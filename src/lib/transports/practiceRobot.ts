@@ -1,7 +1,7 @@
 import { PRACTICE_DEVICE } from '@/lib/link/connectionState';
 import { LinkError, type RobotTransport } from '@/lib/link/transport';
 import { createListeners } from './listeners';
-import { answerTo } from './practiceController';
+import { createPretendController } from './pretendController';
 
 export const RECORDED_LINES = 1000;
 
@@ -17,6 +17,7 @@ export interface PracticeRobot extends RobotTransport {
 
 /** A robot inside the app. It needs no radio and no permission, and answers at once. */
 export function createPracticeRobot(): PracticeRobot {
+  const controller = createPretendController('practice');
   const lines = createListeners<string>();
   const drops = createListeners();
   const written: string[] = [];
@@ -42,7 +43,8 @@ export function createPracticeRobot(): PracticeRobot {
 
       // Like a real reply, this one never arrives inside the call that caused it.
       await Promise.resolve();
-      for (const line of received) if (link === writtenTo && !silent) lines.emit(answerTo(line));
+      for (const line of received)
+        if (link === writtenTo && !silent) lines.emit(controller.run(line));
     },
     onLine: lines.add,
     onDrop: drops.add,
