@@ -13,7 +13,6 @@ export function switchOn(sketch: Sketch) {
   return {
     ...uno,
     wait,
-    restart: () => uno.restart(nowMs),
     /** Gives all that the sketch says in the time after. */
     send(text: string, waitMs = SETTLE_MS) {
       uno.receive(text, nowMs);

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { timer0Config, timer1Config, timer2Config } from 'avr8js';
 import { PORTS, type Port } from '@/lib/kit';
+import type { Board } from '../../support/pretendBoard';
 import { createChip, type Chip } from './chip';
 import { atPins, atSpareRegisters } from './motorProbes';
 import { BYTE_MS, hardwareSerial, softwareSerial } from './serialPorts';
@@ -20,26 +21,36 @@ const WIRING = {
 
 export type Sketch = keyof typeof WIRING;
 
-export interface MotorChange {
+/** Null is a servo that gets no pulses. */
+type MotorValues = Partial<Record<Port, number | null>>;
+
+interface MotorChange {
   atMs: number;
   port: Port;
-  /** Null for a servo that gets no pulses. */
   value: number | null;
 }
 
 /** How long the bootloader keeps a restarted board from its sketch. */
 export const RESTART_MS = 1500;
 
-export type SimulatedUno = ReturnType<typeof createSimulatedUno>;
+export interface SimulatedUno extends Board {
+  /** Resets the chip, as a dip in its supply does. The module stays connected. */
+  restart(): void;
+  chip(): Chip;
+  /** Every port's angle or speed, as far as the board has run. */
+  motors(): MotorValues;
+  readonly changes: readonly MotorChange[];
+}
 
-/** An Uno whose sketch starts at time 0, wired to a module at 9600 baud. A board for the link model. */
-export function createSimulatedUno(sketch: Sketch) {
+/** An Uno that runs a compiled sketch from `startMs`, wired to a module at 9600 baud. */
+export function createSimulatedUno(sketch: Sketch, startMs = 0): SimulatedUno {
   const { serialPort, probe, timers } = WIRING[sketch];
   const image = readFileSync(new URL(`../images/${sketch}.bin`, import.meta.url));
-  const motors: Partial<Record<Port, number | null>> = {};
+  const motors: MotorValues = {};
   const changes: MotorChange[] = [];
-  const waiting: { byte: number; startMs: number }[] = [];
-  let lineFreeMs = 0;
+  const waiting: { byte: number; leavesMs: number }[] = [];
+  let nowMs = startMs;
+  let lineFreeMs = startMs;
   let said = '';
   let chip: Chip;
   let sendToChip: (byte: number) => void;
@@ -50,50 +61,42 @@ export function createSimulatedUno(sketch: Sketch) {
     changes.push({ atMs, port, value });
   }
 
-  function boot(atMs: number, deafMs: number) {
-    for (const port of PORTS.servo) record(atMs, port, null);
-    for (const port of PORTS.dc) record(atMs, port, 0);
-    chip = createChip(image, timers, atMs + deafMs);
+  function boot(deafMs: number) {
+    for (const port of PORTS.servo) record(nowMs, port, null);
+    for (const port of PORTS.dc) record(nowMs, port, 0);
+    chip = createChip(image, timers, nowMs + deafMs);
     sendToChip = serialPort(chip, (byte) => (said += String.fromCharCode(byte)));
     // Adding 0 turns -0 into 0.
     probe(chip, (port, value) => record(chip.nowMs(), port, Math.round(value) + 0));
   }
 
-  function advance(atMs: number) {
-    while (waiting.length > 0 && waiting[0].startMs <= atMs) {
-      const { byte, startMs } = waiting.shift()!;
-      chip.runUntil(startMs);
-      if (chip.cpu.cycles > 0) sendToChip(byte);
-    }
-    chip.runUntil(atMs);
-  }
-
-  boot(0, 0);
+  boot(0);
 
   return {
     receive(text: string, atMs: number) {
       for (const byte of Buffer.from(text, 'latin1')) {
-        const startMs = Math.max(lineFreeMs, atMs);
-        waiting.push({ byte, startMs });
-        lineFreeMs = startMs + BYTE_MS;
+        const leavesMs = Math.max(lineFreeMs, atMs);
+        waiting.push({ byte, leavesMs });
+        lineFreeMs = leavesMs + BYTE_MS;
       }
     },
     runUntil(atMs: number) {
-      advance(atMs);
+      while (waiting.length > 0 && waiting[0].leavesMs <= atMs) {
+        const { byte, leavesMs } = waiting.shift()!;
+        chip.runUntil(leavesMs);
+        const hasStarted = chip.cpu.cycles > 0;
+        if (hasStarted) sendToChip(byte);
+      }
+      chip.runUntil(atMs);
+      nowMs = atMs;
       const text = said;
       said = '';
       return text;
     },
     isIdle: () => false,
-
-    /** Resets the chip, as a dip in its supply does. The module stays connected. */
-    restart(atMs: number) {
-      advance(atMs);
-      boot(atMs, RESTART_MS);
-    },
+    restart: () => boot(RESTART_MS),
     chip: () => chip,
-    /** Every port's angle or speed, as far as the board has run. */
     motors: () => ({ ...motors }),
-    changes: changes as readonly MotorChange[],
+    changes,
   };
 }
