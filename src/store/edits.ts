@@ -7,8 +7,8 @@ export const addFrame = () => editor.run(commands.addFrame);
 export const duplicateFrame = (frameId: string) => editor.run(commands.duplicateFrame(frameId));
 export const deleteFrame = (frameId: string) => editor.run(commands.deleteFrame(frameId));
 export const smoothFrame = (frameId: string) => editor.run(commands.smoothFrame(frameId));
+export const removeMotor = (motorId: string) => editor.run(commands.removeMotor(motorId));
 
-/** `toIndex` is a place in `project.frames`. */
 export function moveFrame(frameId: string, toIndex: number) {
   editor.run(commands.moveFrame(frameId, toIndex));
   void storage.flush();

@@ -1,14 +1,17 @@
+import type { TFunction } from 'i18next';
 import { create } from 'zustand';
+import { useEditorStore } from './editor';
 
-const SHOWN_MS = 8000;
+/** Worded whenever it is drawn, so that it follows the language. */
+type Wording = (t: TFunction) => string;
 
-/** A passing warning that outlives the sheet which raised it. */
-export const useNoticeStore = create<{ text: string | null }>(() => ({ text: null }));
+/** What the last edit did that the student may not expect. It outlives the sheet which raised it. */
+export const useNoticeStore = create<{ wording: Wording | null }>(() => ({ wording: null }));
 
-let timer: ReturnType<typeof setTimeout> | undefined;
+export const showNotice = (wording: Wording) => useNoticeStore.setState({ wording });
+export const dismissNotice = () => useNoticeStore.setState({ wording: null });
 
-export function showNotice(text: string | null) {
-  clearTimeout(timer);
-  useNoticeStore.setState({ text });
-  if (text) timer = setTimeout(() => showNotice(null), SHOWN_MS);
-}
+// Another edit, Undo or leaving the project makes it untrue.
+useEditorStore.subscribe(({ project }, before) => {
+  if (project !== before.project) dismissNotice();
+});

@@ -9,6 +9,10 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // expo-router's testing library swaps Reanimated for its mock, whose shared values drive nothing.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

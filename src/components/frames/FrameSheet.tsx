@@ -1,88 +1,120 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { textFault } from '@/components/ui/fields/TextField';
+import { DraftNumber } from '@/components/drafts/DraftNumber';
+import { DraftRoute } from '@/components/drafts/DraftRoute';
+import { warningText } from '@/components/drafts/fieldText';
+import { Button } from '@/components/ui/buttons/Button';
+import { BoxedInput } from '@/components/ui/fields/TextField';
+import { Row } from '@/components/ui/layout/Row';
 import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
-import { useDraft, useDraftPart } from '@/components/ui/sheets/useDraft';
-import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { useSheetExit } from '@/components/ui/sheets/useSheetExit';
 import { Hint } from '@/components/ui/text/Hint';
-import { findRush } from '@/lib/motion/servoSpeed';
-import { timelineOf, valueAfter } from '@/lib/motion/timeline';
-import { replaceFrame, saveFrame } from '@/lib/project/frameEdits';
-import { NOTE_LENGTH, type Frame } from '@/lib/project/model';
-import { edit } from '@/store/editor';
+import { PanelText, Text } from '@/components/ui/text/Text';
+import { draftIndex } from '@/lib/editor/draftNumbers';
+import { NOTE_LENGTH } from '@/lib/project/model';
+import { textProblem } from '@/lib/project/typedText';
+import {
+  draftFrame,
+  hasDraftChanges,
+  saveAndShowFrame,
+  setHomePose,
+  setNote,
+  stepFrame,
+} from '@/store/draft';
+import { useEditorStore } from '@/store/editor';
 import { showNotice } from '@/store/notice';
-import { player } from '@/store/playback';
-import { useWindowShape } from '@/theme/metrics';
-import { DurationAndNote } from './DurationAndNote';
+import { space, useWindowShape } from '@/theme/metrics';
+import { FrameAdvice } from './FrameAdvice';
+import { FrameStepper } from './FrameStepper';
 import { MotorControl } from './MotorControl';
-import { FollowToggle, TestFrameButton } from './RobotTools';
-import type { FrameSheetProps } from './RouteFrame';
-import { RushMessage } from './RushMessage';
+import { TestFrameButton } from './TestFrameButton';
 
-export function FrameSheet({ project, frame: saved, index }: FrameSheetProps) {
+/** The route names the frame that it opens with. Stepping leaves the route alone. */
+export function FrameSheet() {
+  const { frameId } = useLocalSearchParams<{ frameId: string }>();
+  return (
+    <DraftRoute key={frameId} begin={() => draftFrame(frameId)}>
+      <FrameForm />
+    </DraftRoute>
+  );
+}
+
+function FrameForm() {
   const { t } = useTranslation();
-  const { uprightPhone, tablet } = useWindowShape();
-  const close = useGoBack();
-  const draft = useDraft(saved);
-
-  const timeline = timelineOf(project);
-  const timelineWith = (frame: Frame) => timelineOf(replaceFrame(project, saved.id, () => [frame]));
-  const rushIn = (frame: Frame) => findRush(timelineWith(frame), index, project.loop);
-  const rushed = useDraftPart(draft, (frame) => rushIn(frame) !== null);
-  const note = useDraftPart(draft, (frame) => frame.note);
-  const noteFault = textFault(t, t('frame.note'), note, NOTE_LENGTH);
+  const { tablet, uprightPhone } = useWindowShape();
+  const exit = useSheetExit(hasDraftChanges);
+  const index = useEditorStore(draftIndex);
+  const motors = useEditorStore((state) => state.project.motors);
+  const [refused, setRefused] = useState(false);
 
   function save() {
-    const { value, changed, warning } = draft.settle();
-    if (noteFault || !draft.release()) return;
-    close();
-    if (changed) edit((current) => saveFrame(current, value), saved.id);
-    showNotice(warning);
+    const saved = saveAndShowFrame();
+    if (!saved) return setRefused(true);
+    exit.leave();
+    const { warning } = saved;
+    if (warning) showNotice((t) => warningText(t, warning));
   }
 
-  const rushMessage = rushed && <RushMessage draft={draft} rushIn={rushIn} />;
-  // It comes and goes while a slider moves, so it must never push the sliders about: it has a slot
-  // of its own above them or, where there is no room for that, it goes below them.
-  const advice = (!uprightPhone && rushMessage) || (
-    <Hint text={t(project.motors.length ? 'frame.markHint' : 'frame.noMotors')} />
-  );
-  const follow = <FollowToggle motors={project.motors} draft={draft} />;
+  function step(direction: 1 | -1) {
+    setRefused(!stepFrame(direction));
+    exit.stay();
+  }
 
+  const homePose = <Button icon="home" label={t('frame.homePose')} onPress={setHomePose} />;
   return (
     <DraftSheet
       title={t('frame.title', { number: index + 1 })}
+      heading={<FrameStepper index={index} onStep={step} />}
       size="large"
-      draft={draft}
-      fault={noteFault}
-      onSave={save}
-      pinned={uprightPhone && rushMessage}
+      exit={exit}
+      advice={<FrameAdvice index={index} refused={refused} />}
       tools={
         <>
-          <TestFrameButton
-            onTest={() => player.testFrame(timelineWith(draft.settle().value), index)}
-          />
-          {!uprightPhone && follow}
+          <TestFrameButton />
+          {tablet && homePose}
         </>
       }
+      onSave={save}
     >
-      <DurationAndNote draft={draft} />
-      {tablet && <View style={styles.advice}>{advice}</View>}
-      <View>
-        {project.motors.map((motor) => (
-          <MotorControl
-            key={motor.id}
-            motor={motor}
-            previous={valueAfter(timeline, motor, index - 1)}
-            draft={draft}
-          />
-        ))}
+      <View style={styles.rows}>
+        <PanelText>
+          <Row wrap>
+            <Text bold style={uprightPhone && styles.grow}>
+              {t('frame.duration')}
+            </Text>
+            <DraftNumber field="durationMs" label={t('frame.duration')} />
+            {!tablet && homePose}
+            <Note />
+          </Row>
+          {motors.map((motor) => (
+            <MotorControl key={motor.id} motor={motor} />
+          ))}
+        </PanelText>
+        {!tablet && motors.length > 0 && <Hint text={t('frame.markHint')} />}
       </View>
-      {uprightPhone && follow}
-      {!tablet && advice}
     </DraftSheet>
   );
 }
 
+function Note() {
+  const { t } = useTranslation();
+  const note = useEditorStore((state) => state.pending?.frame?.note ?? '');
+  return (
+    <BoxedInput
+      aria-label={t('frame.note')}
+      placeholder={t('frame.note')}
+      value={note}
+      warned={textProblem(note, NOTE_LENGTH) !== null}
+      onChangeText={setNote}
+      style={styles.note}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  advice: { minHeight: 58, justifyContent: 'center' },
+  rows: { gap: space.xs },
+  grow: { flexGrow: 1 },
+  note: { flexGrow: 1, flexBasis: 120 },
 });

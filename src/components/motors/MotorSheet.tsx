@@ -1,124 +1,121 @@
-import { randomUUID } from 'expo-crypto';
+import { compact } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { StaleSheet } from '@/components/routing/StaleSheet';
+import { StyleSheet, View } from 'react-native';
+import { DraftRoute } from '@/components/drafts/DraftRoute';
+import { warningText } from '@/components/drafts/fieldText';
 import { Button } from '@/components/ui/buttons/Button';
-import { textFault, TextField } from '@/components/ui/fields/TextField';
+import { BoxedInput } from '@/components/ui/fields/TextField';
 import { Toggle } from '@/components/ui/fields/Toggle';
 import { Row } from '@/components/ui/layout/Row';
 import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
-import { useDraft } from '@/components/ui/sheets/useDraft';
-import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { useSheetExit } from '@/components/ui/sheets/useSheetExit';
 import { Hint } from '@/components/ui/text/Hint';
-import { useEndMotionOnClose } from '@/hooks/useEndMotionOnClose';
+import { Text } from '@/components/ui/text/Text';
 import { useOpenProject } from '@/hooks/useOpenProject';
-import { toRobotValue } from '@/lib/motion/formula';
-import { LABEL_LENGTH, type Motor } from '@/lib/project/model';
-import {
-  canSaveMotor,
-  hasValidLimits,
-  nextMotor,
-  removeMotor,
-  saveMotor,
-  tidyMotor,
-} from '@/lib/project/motorEdits';
+import { LABEL_LENGTH } from '@/lib/project/model';
+import { textProblem } from '@/lib/project/typedText';
 import { useConnected } from '@/store/connection';
-import { edit } from '@/store/editor';
+import {
+  changeMotor,
+  draftMotor,
+  draftNewMotor,
+  hasDraftChanges,
+  saveDraft,
+  tryMotor,
+} from '@/store/draft';
+import { useEditorStore } from '@/store/editor';
+import { removeMotor } from '@/store/edits';
 import { showNotice } from '@/store/notice';
-import { player } from '@/store/playback';
-import { limitWarnings, ServoLimits } from './ServoLimits';
+import { space, useWindowShape } from '@/theme/metrics';
+import { limitWarnings, MotorAdvice } from './MotorAdvice';
+import { ServoLimits } from './ServoLimits';
 import { suggestedLabel, TypeAndPort } from './TypeAndPort';
+
+/** A servo's form. A card keeps this height for a DC motor too, so that Type stays where it was. */
+const FORM_HEIGHT = 464;
 
 export function MotorSheet() {
   const { t } = useTranslation();
-  const project = useOpenProject();
   const { motorId } = useLocalSearchParams<{ motorId?: string }>();
-  const [initial] = useState(() => {
-    if (motorId) return project.motors.find(({ id }) => id === motorId);
-    const motor = nextMotor(project, randomUUID());
-    return motor && { ...motor, label: suggestedLabel(t, motor) };
-  });
-  return initial ? <MotorForm initial={initial} isNew={!motorId} /> : <StaleSheet />;
+  const begin = () =>
+    motorId ? draftMotor(motorId) : draftNewMotor((motor) => suggestedLabel(t, motor));
+  return (
+    <DraftRoute key={motorId} begin={begin}>
+      <MotorForm isNew={!motorId} />
+    </DraftRoute>
+  );
 }
 
-function MotorForm({ initial, isNew }: { initial: Motor; isNew: boolean }) {
+function MotorForm({ isNew }: { isNew: boolean }) {
   const { t } = useTranslation();
+  const { tablet, panelScale } = useWindowShape();
   const project = useOpenProject();
-  const close = useGoBack();
   const connected = useConnected();
-  const draft = useDraft(initial);
-  const motor = useStore(draft.store);
-  useEndMotionOnClose('tryMotor');
-
-  const change = (fields: Partial<Motor>) => draft.update((old) => ({ ...old, ...fields }));
+  const exit = useSheetExit(hasDraftChanges);
+  const motor = useEditorStore((state) => state.pending?.motor);
+  const [refused, setRefused] = useState(false);
+  if (!motor) return null;
+  const { id, label } = motor;
 
   function save() {
-    const { value, changed, warning } = draft.settle();
-    if (!canSaveMotor(project, value) || !draft.release()) return;
-    close();
-    if (changed || isNew) edit((current) => saveMotor(current, value));
-    showNotice([warning, ...limitWarnings(t, project, value)].filter(Boolean).join(' '));
+    const { motor: saved, warning } = saveDraft() ?? {};
+    if (!saved) return setRefused(true);
+    exit.leave();
+    const wording = (t: TFunction) =>
+      compact([warning && warningText(t, warning), ...limitWarnings(t, project, saved)]).join(' ');
+    if (wording(t)) showNotice(wording);
   }
 
   function remove() {
-    if (!draft.release()) return;
-    close();
-    edit((current) => removeMotor(current, initial.id));
-    showNotice(t('motor.removed', { label: initial.label }));
-  }
-
-  function tryMotor() {
-    const { value } = draft.settle();
-    if (hasValidLimits(value)) player.tryMotor(tidyMotor(value));
+    if (!exit.leave()) return;
+    removeMotor(id);
+    showNotice((t) => t('motor.removed', { label }));
   }
 
   return (
     <DraftSheet
       title={t(isNew ? 'motor.add' : 'motor.edit')}
       size="medium"
-      draft={draft}
-      fault={
-        hasValidLimits(motor)
-          ? textFault(t, t('motor.label'), motor.label, LABEL_LENGTH)
-          : t('motor.badLimits')
-      }
+      exit={exit}
+      advice={<MotorAdvice project={project} motor={motor} refused={refused} />}
       onSave={save}
     >
-      <TextField
-        label={t('motor.label')}
-        value={motor.label}
-        length={LABEL_LENGTH}
-        triedSaving
-        selectTextOnFocus
-        onChangeText={(label) => change({ label })}
-      />
-      <TypeAndPort project={project} motor={motor} onChange={change} />
-      {motor.type === 'servo' && (
-        <ServoLimits project={project} motor={motor} typing={draft.typing} onChange={change} />
-      )}
-      <View>
-        <Toggle
-          text={t('motor.reverse')}
-          value={motor.reversed}
-          onChange={(reversed) => change({ reversed })}
-        />
-        {motor.type === 'servo' && motor.reversed && hasValidLimits(motor) && (
-          <Hint
-            text={t('motor.reversedRange', {
-              min: toRobotValue(motor, motor.maxAngle),
-              max: toRobotValue(motor, motor.minAngle),
-            })}
+      <View style={[styles.form, tablet && { minHeight: FORM_HEIGHT * panelScale }]}>
+        <Row>
+          <Text bold>{t('motor.label')}</Text>
+          <BoxedInput
+            aria-label={t('motor.label')}
+            value={label}
+            warned={textProblem(label, LABEL_LENGTH) !== null}
+            selectTextOnFocus
+            onChangeText={(text) => changeMotor({ label: text })}
+            style={styles.grow}
           />
-        )}
+        </Row>
+        <TypeAndPort project={project} motor={motor} onChange={changeMotor} />
+        {motor.type === 'servo' && <ServoLimits />}
+        <Row wrap>
+          <View style={styles.reverse}>
+            <Toggle
+              text={t('motor.reverse')}
+              value={motor.reversed}
+              onChange={(reversed) => changeMotor({ reversed })}
+            />
+          </View>
+          <Button icon="play" label={t('motor.try')} disabled={!connected} onPress={tryMotor} />
+          {!isNew && <Button icon="delete" label={t('motor.remove')} onPress={remove} />}
+        </Row>
+        {!connected && <Hint text={t('motor.tryNeedsRobot')} />}
       </View>
-      <Row wrap>
-        <Button icon="play" label={t('motor.try')} disabled={!connected} onPress={tryMotor} />
-        {!isNew && <Button icon="delete" label={t('motor.remove')} onPress={remove} />}
-      </Row>
-      {!connected && <Hint text={t('motor.tryNeedsRobot')} />}
     </DraftSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  grow: { flex: 1 },
+  reverse: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/ui/fields/Choice';
-import { FieldWarning } from '@/components/ui/fields/FieldWarning';
 import type { MotorType, Port } from '@/lib/kit';
 import type { Motor, Project } from '@/lib/project/model';
 import { freePorts, MOTOR_TYPES } from '@/lib/project/motorEdits';
@@ -37,7 +36,7 @@ export function TypeAndPort({ project, motor, onChange }: Props) {
     <>
       <Choice
         label={t('motor.type')}
-        hint={t(otherTypeFull ? 'motor.noFreePort' : `motor.${motor.type}Hint`)}
+        hint={otherTypeFull ? t('motor.noFreePort') : undefined}
         value={motor.type}
         options={MOTOR_TYPES.map((type) => ({
           value: type,
@@ -46,7 +45,6 @@ export function TypeAndPort({ project, motor, onChange }: Props) {
         }))}
         onChange={changeType}
       />
-      {saved && saved.type !== motor.type && <FieldWarning text={t('motor.typeChange')} />}
       <Choice
         label={t('motor.port')}
         hint={t('motor.portHint')}

@@ -9,25 +9,24 @@ import { Row } from '@/components/ui/layout/Row';
 import { PanelText, Text } from '@/components/ui/text/Text';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 import { useEditorStore } from '@/store/editor';
-import { findProject, useProjectsStore } from '@/store/projects';
 import { space, useWindowShape } from '@/theme/metrics';
+import { WindowControlsGap } from './WindowControlsGap';
 
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
   const { t } = useTranslation();
-  const { tablet, sidewaysPhone, uprightPhone, gutter, panelScale } = useWindowShape();
+  const { tablet, sidewaysPhone, uprightPhone, gutter } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();
-  const projectId = useEditorStore((state) => state.projectId);
-  const projectName = useProjectsStore((state) => findProject(state, projectId)?.name);
+  const projectName = useEditorStore((state) => state.project.name);
 
   const atHome = screen === undefined || screen === '(projects)';
-  const cramped = !tablet && (!atHome || panelScale > 1);
   const titles: Partial<Record<string, string>> = {
     project: projectName,
     connect: t('connect.title'),
     settings: t('settings.title'),
     help: t('settings.about'),
+    privacy: t('privacy.title'),
   };
 
   return (
@@ -35,6 +34,7 @@ export function AppBar() {
       <Row
         style={{ paddingHorizontal: gutter, paddingVertical: sidewaysPhone ? space.xs : space.sm }}
       >
+        <WindowControlsGap />
         {!atHome && (
           <Button
             icon="back"
@@ -47,8 +47,8 @@ export function AppBar() {
         <Text
           role="heading"
           bold
-          size={cramped ? 'body' : 'title'}
-          numberOfLines={cramped ? 2 : 1}
+          size={tablet ? 'title' : 'body'}
+          numberOfLines={tablet ? 1 : 2}
           style={styles.title}
         >
           {atHome ? t('projects.title') : titles[screen]}
@@ -67,9 +67,10 @@ export function AppBar() {
         <StopButton
           testID="emergency-stop"
           look="danger"
-          icon="emergency"
-          iconOnly={!tablet}
+          icon={tablet ? 'emergency' : undefined}
           label={t('common.emergencyStop')}
+          words={tablet ? undefined : t('common.emergencyStopShort')}
+          style={!tablet && styles.tight}
         />
       </Row>
     </PanelText>
@@ -78,4 +79,5 @@ export function AppBar() {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  tight: { paddingHorizontal: space.sm },
 });

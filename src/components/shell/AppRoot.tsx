@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardRoot } from '@/components/ui/keys/keyboardRoom';
 import { EmptyState } from '@/components/ui/text/EmptyState';
 import { startApp, useLifecycleStore } from '@/store/lifecycle';
 import { useColors } from '@/theme/colors';
@@ -45,7 +46,7 @@ export function AppRoot() {
       {phase === 'openElsewhere' ? (
         <EmptyState icon="info" title={t('openElsewhere.title')} text={t('openElsewhere.text')} />
       ) : (
-        <>
+        <KeyboardRoot>
           <AppBar />
           <Banners />
           <StayAwake />
@@ -59,7 +60,7 @@ export function AppRoot() {
               contentStyle: { backgroundColor: colors.page },
             }}
           />
-        </>
+        </KeyboardRoot>
       )}
     </GestureHandlerRootView>
   );

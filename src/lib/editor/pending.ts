@@ -1,4 +1,12 @@
-import { valueIn, type Frame, type FrameValue, type Motor } from '@/lib/project/model';
+import { timelineOf, type Timeline } from '@/lib/motion/timeline';
+import { replaceFrame } from '@/lib/project/frameEdits';
+import {
+  valueIn,
+  type Frame,
+  type FrameValue,
+  type Motor,
+  type Project,
+} from '@/lib/project/model';
 
 /** An edit in the making: a draft that is shown, but is not yet part of the project. */
 export type Pending =
@@ -8,4 +16,9 @@ export type Pending =
 export function withValue(frame: Frame, motor: Motor, fields: Partial<FrameValue>): Frame {
   const value = { ...valueIn(frame, motor), ...fields };
   return { ...frame, values: { ...frame.values, [motor.id]: value } };
+}
+
+/** The timeline as it would be with this draft saved. */
+export function timelineWith(project: Project, draft: Frame): Timeline {
+  return timelineOf(replaceFrame(project, draft.id, () => [draft]));
 }

@@ -26,6 +26,12 @@ describe('reads what people type as it reads clean input', () => {
   );
 });
 
+test('a bare duration of 10 or less is seconds', () => {
+  const values = ['0.5', '2', '10', '2 ms', '11'].map((typed) => duration(typed).value);
+  expect(values).toEqual([500, 2000, 10_000, 100, 100]);
+  expect(angle('2').value).toBe(2);
+});
+
 test('clamps into the range, and says so', () => {
   expect(duration('50')).toEqual({ value: 100, problem: 'clamped' });
   expect(duration('11 s')).toEqual({ value: 10_000, problem: 'clamped' });

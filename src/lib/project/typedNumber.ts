@@ -2,8 +2,13 @@ import { fitToRange, type Range } from '@/lib/range';
 
 export type Unit = 'milliseconds' | 'degrees' | 'percent';
 
-export type NumberReading =
-  { value: number; problem: null | 'clamped' | 'snapped' } | { value: null; problem: 'unreadable' };
+export type NumberProblem = 'clamped' | 'snapped' | 'unreadable';
+
+export interface NumberReading {
+  /** Null for text that is unreadable. */
+  value: number | null;
+  problem: NumberProblem | null;
+}
 
 /** The ways in which people write each unit, with what one of them is worth. */
 const UNIT_SPELLINGS: Record<Unit, [spelling: RegExp, factor: number][]> = {
@@ -28,11 +33,15 @@ export function readNumber(typed: string, unit: Unit, range: Range): NumberReadi
     .replace(/[−–—]/g, '-')
     .replace('。', '.');
   const [, digits, suffix = ''] = NUMBER_THEN_UNIT.exec(tidy) ?? [];
-  const factor = UNIT_SPELLINGS[unit].find(([spelling]) => spelling.test(suffix))?.[1];
-  if (digits === undefined || factor === undefined) return { value: null, problem: 'unreadable' };
+  const worth = UNIT_SPELLINGS[unit].find(([spelling]) => spelling.test(suffix))?.[1];
+  if (digits === undefined || worth === undefined) return { value: null, problem: 'unreadable' };
 
+  const amount = Number(digits.replaceAll(',', ''));
+  // Cards give durations in seconds, so that is what a bare "2" means.
+  const meansSeconds = unit === 'milliseconds' && !suffix && amount * 1000 <= range.max;
+  const factor = meansSeconds ? 1000 : worth;
   // Rounded so that 1.1 s is 1100 ms, not 1100.0000000000002.
-  const asked = Number((Number(digits.replaceAll(',', '')) * factor).toFixed(6));
+  const asked = Number((amount * factor).toFixed(6));
   const value = fitToRange(asked, range);
   if (asked < range.min || asked > range.max) return { value, problem: 'clamped' };
   return { value, problem: value === asked ? null : 'snapped' };

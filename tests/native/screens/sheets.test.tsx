@@ -1,10 +1,11 @@
-import { happen, on, pressAndroidBack, wait } from './device';
+import { happen, on, pressAndroidBack, setAppState, setSystemLanguages, wait } from './device';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { en } from '@/i18n/strings';
+import { en, zhHans } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import {
   angleOf,
   control,
+  durationClampedTo,
   enter,
   fieldText,
   frameSeconds,
@@ -26,7 +27,7 @@ async function open(opener) {
 }
 
 describe('typed numbers', () => {
-  test('are judged when editing ends, never per keystroke', async () => {
+  test('are read when editing ends, never per keystroke', async () => {
     await open('frame-card');
     type(en.frame.duration, '5');
     expect(fieldText(en.frame.duration)).toBe('5');
@@ -35,7 +36,7 @@ describe('typed numbers', () => {
     type(en.frame.duration, '530');
     fireEvent(control(en.frame.duration), 'blur');
     expect(fieldText(en.frame.duration)).toBe('550');
-    sees(say(en.field.snapped, { step: '50 ms', value: '550 ms' }));
+    sees('Duration: This goes in steps of 50 ms, so it is now 550 ms.');
   });
 
   test('may be full-width, and unreadable text keeps the old value', async () => {
@@ -46,7 +47,7 @@ describe('typed numbers', () => {
 
     enter(angleOf('S1'), 'lots');
     expect(fieldText(angleOf('S1'))).toBe('120');
-    sees(say(en.field.unreadable, { value: '120°' }));
+    sees(`S1 angle: ${say(en.field.unreadable, { value: '120°' })}`);
   });
 
   test('still show a clamp that pressing Save made', async () => {
@@ -54,8 +55,18 @@ describe('typed numbers', () => {
     type(en.frame.duration, '50');
     await press(en.common.save);
     expect(frameSeconds()).toEqual([0.1, 1, 1]);
-    const warning = say(en.field.clamped, { min: '100 ms', max: '10000 ms', value: '100 ms' });
-    sees(say(en.field.named, { label: en.frame.duration, warning }));
+    sees(durationClampedTo(100));
+  });
+
+  test.each([en.field.more, en.field.less])('show a clamp that "%s" made', async (stepper) => {
+    await open('frame-card');
+    type(en.frame.duration, '99999');
+    await press(say(stepper, { label: en.frame.duration }));
+    expect(fieldText(en.frame.duration)).toBe('10000');
+    sees(durationClampedTo(10_000));
+
+    await press(say(en.field.less, { label: en.frame.duration }));
+    seesNo(durationClampedTo(10_000));
   });
 });
 
@@ -91,7 +102,7 @@ describe('the limits of a servo', () => {
     type(en.motor.maxAngle, '100');
     await press(en.common.save);
     expect(openSheet()).toBe(en.motor.edit);
-    sees(en.motor.badLimits);
+    sees(say(en.draft.refused, { fault: en.motor.badLimits }));
 
     type(en.motor.maxAngle, '101');
     await press(en.common.save);
@@ -147,5 +158,30 @@ describe('a changed draft', () => {
     await happen(() => robot.drop());
     sees('Robot disconnected');
     expect(fieldText(en.frame.note)).toBe('Wave');
+  });
+});
+
+describe('the notice that Undo brings a motor back', () => {
+  const notice = say(en.motor.removed, { label: 'S1' });
+
+  beforeEach(async () => {
+    await open('motor-tile');
+    await press(en.motor.remove);
+  });
+
+  test('stays for as long as that is so', async () => {
+    await wait(60_000);
+    sees(notice);
+  });
+
+  test.each(['undo', 'add-frame', en.common.back])('goes with "%s"', async (name) => {
+    await press(name);
+    seesNo(notice);
+  });
+
+  test('follows the language', async () => {
+    setSystemLanguages(['zh-CN']);
+    await setAppState('active');
+    sees(say(zhHans.motor.removed, { label: 'S1' }));
   });
 });

@@ -18,9 +18,11 @@ interface Props extends TouchProps {
   icon?: IconName;
   /** Shows the icon alone. The label is still spoken. */
   iconOnly?: boolean;
+  /** Shown in place of the label, where that is too long. */
+  words?: string;
 }
 
-export function Button({ look = 'plain', icon, iconOnly, style, ...props }: Props) {
+export function Button({ look = 'plain', icon, iconOnly, words, style, ...props }: Props) {
   const colors = useColors();
   const { fill, border, ink } = LOOKS[look];
   return (
@@ -36,7 +38,7 @@ export function Button({ look = 'plain', icon, iconOnly, style, ...props }: Prop
       {icon && <Icon name={icon} color={ink} />}
       {!iconOnly && (
         <Text bold color={ink} style={styles.words}>
-          {props.label}
+          {words ?? props.label}
         </Text>
       )}
     </Touch>

@@ -1,12 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { IconName } from '../text/Icon';
-import { Button } from './Button';
+import { StyleSheet } from 'react-native';
+import { TARGET } from '@/theme/metrics';
+import { Text } from '../text/Text';
+import { Touch } from './Touch';
 
 const REPEAT_AFTER_MS = 400;
 const REPEAT_EVERY_MS = 60;
 
+/** Written and not drawn: a sheet has 26 of them, and text costs a fraction of an SVG. */
+const SIGNS = { add: '+', subtract: '−' };
+
 interface Props {
-  icon: IconName;
+  icon: keyof typeof SIGNS;
   label: string;
   onStep: () => void;
 }
@@ -23,10 +28,7 @@ export function RepeatButton({ icon, label, onStep }: Props) {
   }, [held]);
 
   return (
-    <Button
-      look="bare"
-      icon={icon}
-      iconOnly
+    <Touch
       label={label}
       delayLongPress={REPEAT_AFTER_MS}
       onPress={onStep}
@@ -35,6 +37,15 @@ export function RepeatButton({ icon, label, onStep }: Props) {
         setHeld(true);
       }}
       onPressOut={() => setHeld(false)}
-    />
+      style={styles.button}
+    >
+      <Text size="title" allowFontScaling={false} selectable={false}>
+        {SIGNS[icon]}
+      </Text>
+    </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+});

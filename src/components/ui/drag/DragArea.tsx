@@ -1,34 +1,59 @@
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { SLOP, type DragAreaProps, type DragHandling } from './drag';
+import { View, type GestureResponderEvent } from 'react-native';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+import { fingerDown, fingerUp } from '../buttons/finger';
+import { isStrayTap } from '../buttons/strayTap';
+import { SLOP, type DragAreaProps, type DragHandling, type Finger } from './drag';
 
 const SLOWEST_TAP_MS = 10_000;
 
-/** Follows a finger that drags sideways. */
+/** Follows a finger that drags. */
 export function DragArea({ children, ...handling }: DragAreaProps) {
+  const { gesture, onTouchStart } = gestureFor(handling);
   return (
-    <GestureDetector gesture={gestureFor(handling)}>
-      <View collapsable={false}>{children}</View>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} onTouchStart={onTouchStart}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }
 
+/** Known from the touch itself, since a gesture's events carry no time. */
+let touchIsStray = false;
+
 function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandling) {
-  const release = (_finger: unknown, completed: boolean) => onRelease(completed);
+  function grab(finger: Finger) {
+    fingerDown();
+    onGrab(finger);
+  }
+  function release({ state }: { state: State }) {
+    fingerUp(name);
+    // On iOS a pan that never moved ends as failed, though its finger lifted like any other.
+    onRelease(state !== State.CANCELLED);
+  }
+
   const pan = Gesture.Pan().withTestId(name).runOnJS(true).onUpdate(onMove);
-  if (!scrollsPast) return pan.minDistance(0).onBegin(onGrab).onFinalize(release);
-  return Gesture.Race(
-    pan
-      .activeOffsetX([-SLOP, SLOP])
-      .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onStart(onGrab)
-      .onEnd(release),
-    Gesture.Tap()
-      .withTestId(`${name}-tap`)
-      .runOnJS(true)
-      .maxDistance(SLOP)
-      .maxDuration(SLOWEST_TAP_MS)
-      .onStart(onGrab)
-      .onEnd(release),
-  );
+  if (!scrollsPast) return { gesture: pan.minDistance(0).onBegin(grab).onFinalize(release) };
+
+  const tap = Gesture.Tap()
+    .withTestId(`${name}-tap`)
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .maxDuration(SLOWEST_TAP_MS)
+    .onStart((finger) => {
+      if (touchIsStray) return;
+      grab(finger);
+      release(finger);
+    });
+  pan
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-2 * SLOP, 2 * SLOP])
+    .onStart(grab)
+    .onEnd(release);
+  return {
+    gesture: Gesture.Race(pan, tap),
+    onTouchStart(touch: GestureResponderEvent) {
+      touchIsStray = isStrayTap(name, touch);
+    },
+  };
 }

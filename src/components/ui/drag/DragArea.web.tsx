@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { fingerDown, fingerUp } from '../buttons/finger';
+import { isStrayTap } from '../buttons/strayTap';
 import { SLOP, type DragAreaProps, type DragHandling } from './drag';
 import { useTouchScrollLock } from './useTouchScrollLock';
 
@@ -50,6 +52,7 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
 
   function end(completed = false) {
     if (press.held && press.grabbed) handling().onRelease(completed);
+    if (press.held) fingerUp(handling().name);
     press.held = false;
     listening.abort();
   }
@@ -70,8 +73,9 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
   });
   on('pointerup', (up) => {
     const tapped = Math.hypot(up.clientX - down.clientX, up.clientY - down.clientY) <= SLOP;
-    // A tap does not count as grabbed, so the browser still moves the focus for it.
-    if (tapped && !press.grabbed) {
+    const tap = { nativeEvent: down, timeStamp: down.timeStamp };
+    if (tapped && !press.grabbed && !isStrayTap(handling().name, tap)) {
+      // A tap does not count as grabbed, so the browser still moves the focus for it.
       handling().onGrab(fingerOf(up));
       handling().onRelease(true);
     }
@@ -79,6 +83,7 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
   });
   on('pointercancel', () => end());
 
+  fingerDown();
   if (!handling().scrollsPast) grab(down);
   return press;
 }

@@ -1,101 +1,71 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import { readNumber, type Unit } from '@/lib/project/typedNumber';
-import { fitToRange, type Range } from '@/lib/range';
+import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
+import type { Unit } from '@/lib/project/typedNumber';
 import { useColors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
-import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
+import { radius, TARGET, useWindowShape } from '@/theme/metrics';
 import { RepeatButton } from '../buttons/RepeatButton';
-import { Row } from '../layout/Row';
-import type { Typing } from '../sheets/useDraft';
 import { Text } from '../text/Text';
-import { FieldWarning } from './FieldWarning';
 import { Input } from './Input';
+
+const KEYBOARDS: Record<Unit, KeyboardTypeOptions> = {
+  milliseconds: 'decimal-pad',
+  degrees: 'number-pad',
+  // Of the number keypads, only Android's has a minus sign.
+  percent: Platform.select({
+    android: 'numeric',
+    ios: 'numbers-and-punctuation',
+    default: 'default',
+  }),
+};
+
+/** Room for the longest number and its unit. */
+const WIDTHS: Record<Unit, number> = { milliseconds: 92, degrees: 62, percent: 62 };
 
 interface Props {
   label: string;
-  value: number;
+  text: string;
   unit: Unit;
-  range: Range;
-  typing: Typing;
-  onChange: (value: number) => void;
+  /** Marks the field that the sheet's message is about. */
+  warned: boolean;
+  onType: (text: string) => void;
+  onFinish: () => void;
+  onStep: (direction: 1 | -1) => void;
 }
 
-/** A stepper around a field. Typed text is judged when editing ends, never per keystroke. */
-export function NumberField({ label, value, unit, range, typing, onChange }: Props) {
+/** A stepper around a field. */
+export function NumberField({ label, text, unit, warned, onType, onFinish, onStep }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { panelScale } = useWindowShape();
-  const [typed, setTyped] = useState<string | null>(null);
-  const [warning, setWarning] = useState<{ text: string; value: number } | null>(null);
-
-  function judge(text: string) {
-    const reading = readNumber(text, unit, range);
-    const kept = reading.value ?? value;
-    const withUnit = (amount: number) => t(`amount.${unit}`, { amount });
-    const message =
-      reading.problem &&
-      t(`field.${reading.problem}`, {
-        min: withUnit(range.min),
-        max: withUnit(range.max),
-        step: withUnit(range.step),
-        value: withUnit(kept),
-      });
-    setTyped(null);
-    setWarning(message ? { text: message, value: kept } : null);
-    if (reading.value !== null) onChange(kept);
-    return message && t('field.named', { label, warning: message });
-  }
-
-  function step(direction: 1 | -1) {
-    const from = (typed === null ? null : readNumber(typed, unit, range).value) ?? value;
-    onChange(fitToRange(from + direction * range.step, range));
-    setWarning(null);
-  }
-
-  const shownWarning = warning?.value === value ? warning.text : null;
+  const look = {
+    width: 2 * TARGET + 2 + WIDTHS[unit] * panelScale,
+    borderColor: warned ? colors.warning : colors.outline,
+  };
   return (
-    <View style={[styles.field, { width: 2 * TARGET + 88 * panelScale }]}>
-      <Row style={[styles.box, { borderColor: shownWarning ? colors.warning : colors.outline }]}>
-        <RepeatButton icon="subtract" label={t('field.less', { label })} onStep={() => step(-1)} />
-        <Input
-          aria-label={label}
-          value={typed ?? String(value)}
-          keyboardType={keyboardFor(range)}
-          selectTextOnFocus
-          maxFontSizeMultiplier={panelScale}
-          onChangeText={(text) => {
-            setTyped(text);
-            typing.begin(() => judge(text));
-          }}
-          onBlur={typing.end}
-          onSubmitEditing={typing.end}
-          style={styles.input}
-        />
-        <Text color="secondary" maxFontSizeMultiplier={panelScale} style={styles.unit}>
-          {t(`unit.${unit}`)}
-        </Text>
-        <RepeatButton icon="add" label={t('field.more', { label })} onStep={() => step(1)} />
-      </Row>
-      {shownWarning && <FieldWarning text={shownWarning} />}
+    <View style={[styles.box, look]}>
+      <RepeatButton icon="subtract" label={t('field.less', { label })} onStep={() => onStep(-1)} />
+      <Input
+        aria-label={label}
+        value={text}
+        keyboardType={KEYBOARDS[unit]}
+        selectTextOnFocus
+        maxFontSizeMultiplier={panelScale}
+        onChangeText={onType}
+        onBlur={onFinish}
+        onSubmitEditing={onFinish}
+        style={styles.input}
+      />
+      <Text color="secondary" maxFontSizeMultiplier={panelScale} style={styles.unit}>
+        {t(`unit.${unit}`)}
+      </Text>
+      <RepeatButton icon="add" label={t('field.more', { label })} onStep={() => onStep(1)} />
     </View>
   );
 }
 
-function keyboardFor(range: Range) {
-  if (range.min >= 0) return 'number-pad';
-  // Of the number keypads, only Android's has a minus sign.
-  return Platform.select({
-    android: 'numeric',
-    ios: 'numbers-and-punctuation',
-    default: 'default',
-  } as const);
-}
-
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  box: { gap: 0, borderWidth: 1, borderRadius: radius.md },
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.md },
   input: {
     ...fonts.bold,
     flex: 1,
@@ -103,5 +73,5 @@ const styles = StyleSheet.create({
     textAlign: 'right',
     fontVariant: ['tabular-nums'],
   },
-  unit: { minWidth: 24 },
+  unit: { minWidth: 16 },
 });

@@ -16,7 +16,7 @@ export function useKeyPress(matches: (event: KeyboardEvent) => boolean, onPress:
   }, []);
 }
 
-/** Leaving a field can show a warning, which would move Save from under the mouse in mid-click. */
+/** As on a phone. A field that lost its focus would read text that Cancel is about to drop. */
 export const KEEP_FOCUS = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
 /** React Native Web lets the space bar press a button, but not a switch or a radio. */

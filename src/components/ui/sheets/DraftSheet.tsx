@@ -1,76 +1,51 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useWindowShape } from '@/theme/metrics';
 import { Button } from '../buttons/Button';
 import { Row } from '../layout/Row';
-import { Message } from '../text/Message';
 import { Text } from '../text/Text';
 import { useAnnouncement } from '../text/useAnnouncement';
-import { guardBrowserExits } from './browserExits';
 import { Sheet, type SheetProps } from './Sheet';
-import type { Draft } from './useDraft';
 import { useGoBack } from './useGoBack';
+import type { SheetExit } from './useSheetExit';
 
-interface Props<Value> extends Pick<SheetProps, 'title' | 'size' | 'pinned' | 'children'> {
-  draft: Draft<Value>;
+interface Props extends Omit<SheetProps, 'footer' | 'onClose'> {
+  exit?: SheetExit;
+  /** @deprecated */
+  draft?: { exit: SheetExit };
+  /** @deprecated */
+  fault?: string | null;
   /** Shown to the left of Cancel and Save. */
   tools?: ReactNode;
   saveLabel?: string;
-  /** Why Save is refused. It is repeated beside Save, since its field may be scrolled away. */
-  fault?: string | null;
   onSave: () => void;
 }
 
-/** A sheet with Cancel and Save, which asks before any way out loses a changed draft. */
-export function DraftSheet<Value>(props: Props<Value>) {
-  const { draft, tools, saveLabel, fault, pinned, onSave, ...sheet } = props;
+/** A sheet with Cancel and Save, which asks before any way out loses a change. */
+export function DraftSheet({ tools, saveLabel, advice, onSave, ...sheet }: Props) {
+  const exit = (sheet.exit ?? sheet.draft?.exit)!;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { tablet } = useWindowShape();
   const close = useGoBack();
-  const [asking, setAsking] = useState(false);
-  const [triedSaving, setTriedSaving] = useState(false);
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (!draft.needsSaving()) return;
-        event.preventDefault();
-        setAsking(true);
-      }),
-    [navigation, draft],
-  );
-
-  useEffect(() => guardBrowserExits(draft.needsSaving, () => setAsking(true)), [draft]);
-
-  function save() {
-    setTriedSaving(true);
-    onSave();
-  }
-
-  function discard() {
-    draft.release();
-    close();
-  }
-
-  const footer = asking ? (
-    <DiscardQuestion onDiscard={discard} onKeep={() => setAsking(false)} />
+  const footer = exit.asking ? (
+    <DiscardQuestion exit={exit} />
   ) : (
     <>
-      {tools && <Row style={styles.tools}>{tools}</Row>}
+      {tools && <Row style={styles.lead}>{tools}</Row>}
       <Row>
         <Button label={t('common.cancel')} onPress={close} />
-        <Button look="primary" label={saveLabel ?? t('common.save')} onPress={save} />
+        <Button look="primary" label={saveLabel ?? t('common.save')} onPress={onSave} />
       </Row>
     </>
   );
-  const refusal = triedSaving && fault && (
-    <Message tone="warning" text={t('draft.refused', { fault })} />
-  );
-  return <Sheet {...sheet} pinned={refusal || pinned} footer={footer} onClose={close} />;
+  // On a phone the question needs the advice's room.
+  const advises = tablet || !exit.asking;
+  return <Sheet {...sheet} advice={advises && advice} footer={footer} onClose={close} />;
 }
 
-function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+function DiscardQuestion({ exit }: { exit: SheetExit }) {
   const { t } = useTranslation();
   useAnnouncement(t('draft.question'));
   // "Keep editing" is wide enough to cover where Cancel was, so a double tap loses nothing.
@@ -80,8 +55,8 @@ function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep:
         {t('draft.question')}
       </Text>
       <Row>
-        <Button look="danger" label={t('draft.discard')} onPress={onDiscard} />
-        <Button look="primary" label={t('draft.keep')} onPress={onKeep} style={styles.keep} />
+        <Button look="danger" label={t('draft.discard')} onPress={exit.leave} />
+        <Button look="primary" label={t('draft.keep')} onPress={exit.stay} style={styles.keep} />
       </Row>
     </>
   );
@@ -89,6 +64,5 @@ function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep:
 
 const styles = StyleSheet.create({
   lead: { flexGrow: 1, flexShrink: 1 },
-  tools: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   keep: { minWidth: 180 },
 });

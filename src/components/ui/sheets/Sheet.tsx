@@ -1,13 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/theme/colors';
 import { radius, space, useWindowShape } from '@/theme/metrics';
 import { Button } from '../buttons/Button';
 import { isStrayTap } from '../buttons/strayTap';
 import { KEEP_FOCUS, useFocusWhileOpen, useKeyPress } from '../keys/keyboard';
-import { KeyboardScroll } from '../layout/KeyboardScroll';
+import { AboveKeyboard, KeyboardScroll } from '../keys/keyboardRoom';
 import { Row } from '../layout/Row';
 import { PanelText, Text } from '../text/Text';
 
@@ -15,86 +15,91 @@ const WIDTHS = { small: 440, medium: 680, large: 860 };
 
 export interface SheetProps {
   title: string;
+  /** Shown in place of the title, which is still spoken. */
+  heading?: ReactNode;
   /** A small sheet stays a card on a phone; the others fill it. */
   size?: keyof typeof WIDTHS;
-  /** Stays in view, above the keyboard. */
+  /** These two stay in view, above the keyboard. */
+  advice?: ReactNode;
   footer?: ReactNode;
-  /** Stays in view above the footer, so that it can come and go without moving the controls. */
-  pinned?: ReactNode;
   children: ReactNode;
   onClose: () => void;
 }
 
 /** Drawn inside its screen and not as a native modal, which would cover Emergency stop. */
-export function Sheet({ title, size = 'small', footer, pinned, children, onClose }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, heading, size = 'small', advice, footer, children, onClose } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const { tablet, height } = useWindowShape();
+  const { tablet, sidewaysPhone, gutter } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
-  const [top, setTop] = useState(0);
   const card = useRef<View>(null);
   const fills = !tablet && size !== 'small';
 
   useFocusWhileOpen(card);
   useKeyPress(({ key }) => key === 'Escape', onClose);
 
+  const header = (
+    <Row {...KEEP_FOCUS} style={!sidewaysPhone && styles.header}>
+      {heading ?? (
+        <Text role="heading" size="title" style={styles.grow}>
+          {title}
+        </Text>
+      )}
+      <Button look="bare" icon="close" iconOnly label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+
   return (
-    <View
-      onLayout={({ nativeEvent }) => setTop(height - nativeEvent.layout.height)}
+    <AboveKeyboard
       style={[StyleSheet.absoluteFill, { backgroundColor: fills ? colors.card : colors.scrim }]}
     >
       <Pressable
         testID="sheet-backdrop"
         aria-hidden
         tabIndex={-1}
+        {...KEEP_FOCUS}
         onPress={(event) => isStrayTap('backdrop', event) || onClose()}
         disabled={fills}
         style={StyleSheet.absoluteFill}
       />
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.room}>
-        <View style={[styles.room, !fills && styles.centred, { marginBottom: bottom }]}>
-          <View
-            ref={card}
-            role="dialog"
-            aria-label={title}
-            tabIndex={-1}
-            style={[
-              styles.sheet,
-              fills ? styles.full : [styles.card, { maxWidth: WIDTHS[size] }],
-              { backgroundColor: colors.card, borderColor: colors.border },
-            ]}
-          >
-            <KeyboardScroll>
-              <Row>
-                <Text role="heading" size="title" style={styles.title}>
-                  {title}
-                </Text>
-                <Button
-                  look="bare"
-                  icon="close"
-                  iconOnly
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              <View style={styles.body}>{children}</View>
-            </KeyboardScroll>
-            {pinned && <View style={styles.pinned}>{pinned}</View>}
-            {footer && (
-              <PanelText>
-                <Row
-                  wrap
-                  {...KEEP_FOCUS}
-                  style={[styles.footer, !tablet && styles.tight, { borderColor: colors.divider }]}
-                >
+      <View style={[styles.room, !fills && styles.centred, { marginBottom: bottom }]}>
+        <View
+          ref={card}
+          role="dialog"
+          aria-label={title}
+          tabIndex={-1}
+          style={[
+            styles.sheet,
+            fills ? styles.full : [styles.card, { maxWidth: WIDTHS[size] }],
+            { backgroundColor: colors.card, borderColor: colors.border },
+          ]}
+        >
+          {!sidewaysPhone && header}
+          <KeyboardScroll style={[styles.body, sidewaysPhone && styles.low]}>
+            {sidewaysPhone && header}
+            {children}
+          </KeyboardScroll>
+          {footer && (
+            <PanelText>
+              <View
+                {...KEEP_FOCUS}
+                style={[
+                  styles.foot,
+                  sidewaysPhone && Boolean(advice) && styles.oneRow,
+                  { paddingHorizontal: gutter, borderColor: colors.divider },
+                ]}
+              >
+                {advice}
+                <Row wrap style={styles.buttons}>
                   {footer}
                 </Row>
-              </PanelText>
-            )}
-          </View>
+              </View>
+            </PanelText>
+          )}
         </View>
-      </KeyboardAvoidingView>
-    </View>
+      </View>
+    </AboveKeyboard>
   );
 }
 
@@ -104,9 +109,11 @@ const styles = StyleSheet.create({
   sheet: { outlineWidth: 0 },
   full: { flex: 1, borderTopWidth: 1 },
   card: { width: '100%', flexShrink: 1, borderWidth: 1, borderRadius: radius.lg },
-  title: { flex: 1 },
-  body: { gap: space.md },
-  footer: { justifyContent: 'flex-end', padding: space.md, borderTopWidth: 1 },
-  pinned: { padding: space.sm },
-  tight: { padding: space.sm },
+  grow: { flex: 1 },
+  header: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
+  body: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  low: { gap: space.sm },
+  foot: { gap: space.sm, paddingVertical: space.sm, borderTopWidth: 1 },
+  oneRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  buttons: { justifyContent: 'flex-end' },
 });

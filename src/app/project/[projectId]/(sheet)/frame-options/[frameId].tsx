@@ -1,6 +1,1 @@
-import { FrameOptionsSheet } from '@/components/frames/FrameOptionsSheet';
-import { RouteFrame } from '@/components/frames/RouteFrame';
-
-export default function FrameOptionsRoute() {
-  return <RouteFrame sheet={FrameOptionsSheet} />;
-}
+export { FrameOptionsSheet as default } from '@/components/frames/FrameOptionsSheet';

@@ -1,6 +1,1 @@
-import { FrameSheet } from '@/components/frames/FrameSheet';
-import { RouteFrame } from '@/components/frames/RouteFrame';
-
-export default function FrameRoute() {
-  return <RouteFrame sheet={FrameSheet} />;
-}
+export { FrameSheet as default } from '@/components/frames/FrameSheet';
