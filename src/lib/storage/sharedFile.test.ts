@@ -3,6 +3,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { walker } from '../../../tests/support/walker';
 import { readSharedFile, sharedFileName, sharedText } from './sharedFile';
 
+vi.setSystemTime(walker.createdAt);
+
 const text = sharedText(walker);
 const pretty = JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n');
 const utf16 = () => Buffer.from(`\ufeff${pretty}`, 'utf16le');
@@ -14,6 +16,7 @@ describe('a shared file', () => {
     ['as it was shared', text],
     ['pretty-printed, with Windows line ends', `${pretty}\r\n`],
     ['with its parts in another order', JSON.stringify({ values: [], ...JSON.parse(text) })],
+    ['with its dates respelt', text.replaceAll('T09:00:00.000Z', ' 14:30:00+05:30')],
     ['with a byte order mark', `\ufeff${text}`],
     ['as UTF-16', utf16()],
     ['as big-endian UTF-16', utf16().swap16()],
@@ -37,6 +40,7 @@ describe('a shared file', () => {
     ['notAProject', 'a picture', readFileSync('assets/icon.png')],
     ['notAProject', 'other JSON', readFileSync('package.json')],
     ['unreadable', 'an angle beyond its limits', text.replace('"angle":120', '"angle":999')],
+    ['unreadable', 'a note above the project', `// By Amy\n${text}`],
     ['newerFormat', 'a later format', '{"format":3,"scenes":[]}'],
     [
       'wrongEncoding',

@@ -1,4 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { merge } from 'es-toolkit';
 import type { Project } from '@/lib/project/model';
 import { MAX_FILE_BYTES } from './fileStore';
 import { fileText, parseFile, type FileProblem } from './format';
@@ -9,7 +10,7 @@ export const MEDIA_TYPE = 'application/json';
 /** What decoding leaves in place of bytes that are not text. */
 const LOST_LETTER = '\uFFFD';
 /** Enough to tell a project that was cut off or spoilt from a file that never was one. */
-const PROJECT_START = /^\s*\{\s*"(format|revision|project)"/;
+const TRACE_OF_PROJECT = /^\s*\{\s*"format"|"frameOrder"/;
 
 export interface PickedFile {
   name: string;
@@ -31,6 +32,12 @@ export function sharedText(project: Project): string {
   return fileText(projectCodec(project.id), project, 1).replaceAll(LOST_LETTER, '\\ufffd');
 }
 
+/** Tools that tidy JSON also respell dates, and a project that is opened is new here anyway. */
+function datedToday(records: unknown): unknown {
+  const now = new Date().toISOString();
+  return merge(records as object, { project: { createdAt: now, updatedAt: now } });
+}
+
 /** Goes by the file's content, whatever its name or type. Never rejects. */
 export async function readSharedFile(
   file: PickedFile,
@@ -44,8 +51,8 @@ export async function readSharedFile(
   if (text.trim() === '') return { refusal: 'empty' };
   const parsed = parseFile(text);
   if ('problem' in parsed && parsed.problem === 'newerFormat') return { refusal: 'newerFormat' };
-  const project = 'records' in parsed && projectFromRecords(parsed.records);
-  if (!project && !PROJECT_START.test(text)) return { refusal: 'notAProject' };
+  const project = 'records' in parsed && projectFromRecords(datedToday(parsed.records));
+  if (!project && !TRACE_OF_PROJECT.test(text)) return { refusal: 'notAProject' };
   // A file that was cut in the middle of a letter has lost only its last.
   if (text.slice(0, -1).includes(LOST_LETTER)) return { refusal: 'wrongEncoding' };
   return project ? { project } : { refusal: 'unreadable' };
