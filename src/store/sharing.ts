@@ -30,7 +30,7 @@ export const dismissReport = () => show(null);
 
 export async function shareProject(project: StoredProject) {
   const fileName = sharedFileName(project.name);
-  dismissReport();
+  if (useSharingStore.getState().report?.kind === 'shareFailed') dismissReport();
   try {
     if (isUnopened(project)) await shareStoredFile(fileName, project.path);
     else await shareText(fileName, sharedText(project));
