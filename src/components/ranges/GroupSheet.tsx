@@ -1,15 +1,15 @@
 import { range } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/buttons/Button';
 import { Choice } from '@/components/ui/fields/Choice';
-import { TextField, textFault } from '@/components/ui/fields/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
-import { useDraft } from '@/components/ui/sheets/useDraft';
-import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { useSheetExit } from '@/components/ui/sheets/useSheetExit';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { rangeOfGroup } from '@/lib/project/membership';
 import { GROUP_NAME_LENGTH, TIMES, type Group } from '@/lib/project/model';
+import { textProblem } from '@/lib/project/typedText';
 import { saveGroup, ungroup } from '@/store/ranges';
 import { rangeTitle } from './groupText';
 
@@ -19,28 +19,23 @@ const COUNTS = range(TIMES.min, TIMES.max + 1).map((value) => ({ value, label: S
 export function GroupSheet({ group }: { group: Group }) {
   const { t } = useTranslation();
   const project = useOpenProject();
-  const close = useGoBack();
-  const draft = useDraft(group);
-  const { name, times } = useStore(draft.store);
-  const fault = textFault(t, t('group.name'), name, GROUP_NAME_LENGTH);
+  const [name, setName] = useState(group.name);
+  const [times, setTimes] = useState(group.times);
+  const exit = useSheetExit(() => name !== group.name || times !== group.times);
 
   function save() {
-    if (fault || !draft.release()) return;
-    close();
+    if (textProblem(name, GROUP_NAME_LENGTH) || !exit.leave()) return;
     saveGroup({ ...group, name, times });
   }
 
   function remove() {
-    if (!draft.release()) return;
-    close();
-    ungroup(group);
+    if (exit.leave()) ungroup(group);
   }
 
   return (
     <DraftSheet
       title={t('group.title', { frames: rangeTitle(t, rangeOfGroup(project.frames, group)) })}
-      draft={draft}
-      fault={fault}
+      exit={exit}
       tools={
         project.groups.includes(group) && (
           <Button testID="ungroup" label={t('group.ungroup')} onPress={remove} />
@@ -48,18 +43,13 @@ export function GroupSheet({ group }: { group: Group }) {
       }
       onSave={save}
     >
-      <Choice
-        label={t('group.howMany')}
-        options={COUNTS}
-        value={times}
-        onChange={(next) => draft.update((old) => ({ ...old, times: next }))}
-      />
+      <Choice label={t('group.howMany')} options={COUNTS} value={times} onChange={setTimes} />
       <TextField
         testID="group-name"
         label={t('group.name')}
         value={name}
         length={GROUP_NAME_LENGTH}
-        onChangeText={(next) => draft.update((old) => ({ ...old, name: next }))}
+        onChangeText={setName}
         onSubmitEditing={save}
       />
     </DraftSheet>
