@@ -37,11 +37,11 @@ describe.each([
   });
 });
 
-test.each(['<b>&"\'</b>', '$t(common.save)', '{{seconds}}', '$& $1', 'common.save'])(
+test.each(['<b>&"\'</b>', '$t(common.save)', '{{days}}', '$& $1', 'common.save'])(
   'the name %s is shown as typed',
-  (label) => {
-    expect(i18n.t('frame.rush', { label, seconds: '0.10' })).toBe(
-      `${label} may not turn this far in 0.10 s.`,
+  (name) => {
+    expect(i18n.t('projects.deleteText', { name, days: 30 })).toBe(
+      `“${name}” will go to Recently deleted. You can restore it for 30 days.`,
     );
   },
 );

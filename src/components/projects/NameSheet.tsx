@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { TextField } from '@/components/ui/fields/TextField';
 import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
-import { useDraft } from '@/components/ui/sheets/useDraft';
-import { useGoBack } from '@/components/ui/sheets/useGoBack';
+import { useSheetExit } from '@/components/ui/sheets/useSheetExit';
 import { NAME_LENGTH } from '@/lib/project/model';
 import { textProblem } from '@/lib/project/typedText';
 
@@ -17,20 +15,18 @@ interface Props {
 
 export function NameSheet({ title, initialName, saveLabel, onSave }: Props) {
   const { t } = useTranslation();
-  const close = useGoBack();
-  const draft = useDraft(initialName);
-  const name = useStore(draft.store);
+  const [name, setName] = useState(initialName);
+  const exit = useSheetExit(() => name !== initialName);
   const [triedSaving, setTriedSaving] = useState(false);
 
   function save() {
     setTriedSaving(true);
-    if (textProblem(name, NAME_LENGTH) || !draft.release()) return;
-    close();
+    if (textProblem(name, NAME_LENGTH) || !exit.leave()) return;
     onSave(name);
   }
 
   return (
-    <DraftSheet title={title} draft={draft} saveLabel={saveLabel} onSave={save}>
+    <DraftSheet title={title} exit={exit} saveLabel={saveLabel} onSave={save}>
       <TextField
         label={t('projects.name')}
         value={name}
@@ -38,7 +34,7 @@ export function NameSheet({ title, initialName, saveLabel, onSave }: Props) {
         triedSaving={triedSaving}
         autoFocus
         selectTextOnFocus
-        onChangeText={(text) => draft.update(() => text)}
+        onChangeText={setName}
         onSubmitEditing={save}
       />
     </DraftSheet>
