@@ -5,7 +5,14 @@ import { Card } from '@/components/ui/layout/Card';
 import { Page } from '@/components/ui/layout/Page';
 import { Text } from '@/components/ui/text/Text';
 
-export const HELP_TOPICS = ['ports', 'frames', 'connecting', 'trouble'] as const;
+export const HELP_TOPICS = [
+  'ports',
+  'posing',
+  'frames',
+  'repeats',
+  'connecting',
+  'trouble',
+] as const;
 
 export function HelpScreen() {
   const { t } = useTranslation();
