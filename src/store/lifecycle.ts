@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { claimStorage } from '@/lib/storage/soleInstance';
@@ -22,14 +23,15 @@ export function startApp(): () => void {
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
-async function load() {
+// The shell starts again after an error, when memory may hold newer work than storage does.
+const load = once(async () => {
   applyLanguage();
   await claimStorage(() => useLifecycleStore.setState({ phase: 'openElsewhere' }));
   const stored = await storage.load();
   applySettings(stored.settings);
   listProjects(stored);
   useLifecycleStore.setState({ phase: 'ready' });
-}
+});
 
 /** The student may be back from the system's settings. */
 function resume() {

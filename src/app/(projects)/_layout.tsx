@@ -1,3 +1,5 @@
 export { ProjectListScreen as default } from '@/components/projects/ProjectListScreen';
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
-export const unstable_settings = { anchor: 'index' };
+// A sheet has no boundary of its own, so its error replaces the screen behind it too.
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: null };

@@ -1,23 +1,18 @@
-import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { Page } from '@/components/ui/layout/Page';
 import { EmptyState } from '@/components/ui/text/EmptyState';
-import { surviveError } from '@/store/safety';
+import { useRecovery } from './useRecovery';
 
-export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
+/** Takes the place of a screen that failed to draw. The bar above it keeps Emergency stop. */
+export function ErrorScreen({ error }: ErrorBoundaryProps) {
   const { t } = useTranslation();
-  useEffect(() => surviveError(error), [error]);
-
-  // Leaving takes the broken screen away. Only the list itself has to be drawn again.
-  const atHome = usePathname() === '/';
-  const startOver = () => (atHome ? retry() : router.dismissTo('/'));
-
+  const backToList = useRecovery(error);
   return (
     <Page>
       <EmptyState icon="warning" title={t('crash.title')} text={t('crash.text')}>
-        <Button look="primary" label={t('projects.backToList')} onPress={startOver} />
+        <Button look="primary" label={t('projects.backToList')} onPress={backToList} />
       </EmptyState>
     </Page>
   );
