@@ -1,7 +1,9 @@
-// Fails unless the generated native config asks for Bluetooth, and for nothing else.
+// Fails unless the generated native config asks for Bluetooth and nothing else, and can launch.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { version as reanimated } from 'react-native-reanimated/package.json';
+import { dependencies } from '../package.json';
 
 const BLUETOOTH = [
   'ACCESS_COARSE_LOCATION up to API 30',
@@ -30,11 +32,25 @@ function androidPermissions(config): string[] {
     .sort();
 }
 
+/** Gradle adds what the libraries' own manifests ask for, unless the app's manifest names it. */
+function addedByLibraries(config): string[] {
+  const named = JSON.stringify(config._internal.modResults.android.manifest);
+  return Object.keys(dependencies)
+    .map((library) => `node_modules/${library}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap((file) => [
+      ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*:name=("[^"]+")/g),
+    ])
+    .map(([, permission]) => permission)
+    .filter((permission) => !named.includes(permission));
+}
+
 const release = generatedConfig('release');
 assert.deepEqual(androidPermissions(release), BLUETOOTH);
 assert.deepEqual(androidPermissions(generatedConfig('development')), [...BLUETOOTH, 'INTERNET']);
+assert.deepEqual(addedByLibraries(release), []);
 
-const { infoPlist } = release._internal.modResults.ios;
+const { infoPlist, entitlements } = release._internal.modResults.ios;
 assert.deepEqual(
   Object.keys(infoPlist)
     .filter((key) => key.endsWith('UsageDescription'))
@@ -43,6 +59,15 @@ assert.deepEqual(
   ['NSBluetoothAlwaysUsageDescription', 'NSLocalNetworkUsageDescription'],
 );
 assert.equal(infoPlist.UIBackgroundModes?.length ?? 0, 0);
+assert.deepEqual(entitlements, {});
+
+// Built with Xcode 27, an app without scenes stops at launch. Two at once would share one storage.
+const scenes = infoPlist.UIApplicationSceneManifest;
+assert.equal(scenes?.UISceneConfigurations.UIWindowSceneSessionRoleApplication.length, 1);
+assert.equal(scenes.UIApplicationSupportsMultipleScenes, false);
+
+// Before 4.5.3, Reanimated drops settled values when the app is paused.
+assert.ok(reanimated.localeCompare('4.5.3', 'en', { numeric: true }) >= 0);
 
 const promptIn = (language: string) =>
   JSON.parse(readFileSync(release.locales[language], 'utf8')).ios.NSBluetoothAlwaysUsageDescription;
@@ -50,4 +75,4 @@ assert.equal(infoPlist.NSBluetoothAlwaysUsageDescription, promptIn('en'));
 assert.match(promptIn('zh-Hant'), /藍牙/);
 assert.match(promptIn('zh-Hans'), /蓝牙/);
 
-console.log('The generated config asks for Bluetooth only.');
+console.log('The generated config asks for Bluetooth only, and uses iOS scenes.');
