@@ -1,6 +1,8 @@
-// Adds to app.json. Only a development build needs the network, to load its code from Metro.
+// Adds to app.json what differs from one build to the next.
 module.exports = ({ config }) => {
-  if (process.env.APP_VARIANT !== 'release') return config;
-  const blockedPermissions = [...config.android.blockedPermissions, 'android.permission.INTERNET'];
-  return { ...config, android: { ...config.android, blockedPermissions } };
+  // Only a development build needs the network, to load its code from Metro.
+  if (process.env.APP_VARIANT === 'release')
+    config.android.blockedPermissions.push('android.permission.INTERNET');
+  if (process.env.SITE_BASE_PATH) config.experiments.baseUrl = process.env.SITE_BASE_PATH;
+  return config;
 };

@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en-US',
     viewport: { width: 1180, height: 820 },
     hasTouch: true,
+    // It would cache the whole site for every test, and answer requests that a test routes itself.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

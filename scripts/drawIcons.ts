@@ -1,4 +1,4 @@
-// Draws the PNG files in assets/ from assets/icon.svg.
+// Draws the PNG files in assets/ and public/icons/ from assets/icon.svg.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { findChromium } from './findChromium';
@@ -6,11 +6,19 @@ import { findChromium } from './findChromium';
 const ROUNDED = 'svg { border-radius: 22% }';
 
 const PICTURES = [
-  { name: 'icon', size: 1024, css: '' },
+  { name: 'assets/icon', size: 1024, css: '' },
   // Android supplies the ground, and may mask all but a central circle 61% as wide.
-  { name: 'adaptive-icon', size: 1024, css: '#ground { display: none } svg { scale: 0.66 }' },
-  { name: 'splash', size: 512, css: '#ground { display: none } svg { scale: 0.9 }' },
-  { name: 'favicon', size: 96, css: ROUNDED },
+  {
+    name: 'assets/adaptive-icon',
+    size: 1024,
+    css: '#ground { display: none } svg { scale: 0.66 }',
+  },
+  { name: 'assets/splash', size: 512, css: '#ground { display: none } svg { scale: 0.9 }' },
+  { name: 'assets/favicon', size: 96, css: ROUNDED },
+  { name: 'public/icons/small', size: 192, css: ROUNDED },
+  { name: 'public/icons/large', size: 512, css: ROUNDED },
+  // A launcher rounds this one itself. The mark fits the central circle, 80% as wide, that it keeps.
+  { name: 'public/icons/square', size: 512, css: '' },
 ];
 
 async function drawIcons() {
@@ -19,7 +27,7 @@ async function drawIcons() {
   for (const { name, size, css } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<style>body { margin: 0 } svg { display: block } ${css}</style>${svg}`);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path: `${name}.png`, omitBackground: true });
   }
   await browser.close();
 }
