@@ -5,7 +5,6 @@ export const app = inEveryLanguage({
     crash: {
       title: 'Something went wrong',
       text: 'The app has told the robot to stop, and is keeping your projects. If the robot still moves, switch it off.',
-      tryAgain: 'Try again',
     },
     openElsewhere: {
       title: 'The app is already open',
@@ -43,7 +42,6 @@ export const app = inEveryLanguage({
     crash: {
       title: '出了一點問題',
       text: 'App 已經叫機器人停下來，你的作品也會保留。如果機器人還在動，請關掉它的電源。',
-      tryAgain: '再試一次',
     },
     openElsewhere: {
       title: 'App 已經開啟了',
@@ -81,7 +79,6 @@ export const app = inEveryLanguage({
     crash: {
       title: '出错了',
       text: '应用已经通知机器人停下，你的作品也会保留。如果机器人还在动，请关掉它的电源。',
-      tryAgain: '重试',
     },
     openElsewhere: {
       title: '应用已经打开了',
