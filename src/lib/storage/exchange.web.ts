@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { get } from 'idb-keyval';
+import { storedValues } from './browserDatabase.web';
 import { MEDIA_TYPE, type PickedFile } from './sharedFile';
 
 /** A browser may ask where to save a download before it reads it. */
@@ -14,8 +14,8 @@ export async function shareText(fileName: string, text: string): Promise<void> {
 }
 
 export async function shareStoredFile(fileName: string, path: string): Promise<void> {
-  const text = await get<string>(path);
-  if (text === undefined) throw new Error(`${path} does not exist`);
+  const text = (await storedValues()).get(path);
+  if (typeof text !== 'string') throw new Error(`${path} holds no text`);
   await shareText(fileName, text);
 }
 
