@@ -7,10 +7,8 @@ import { Hint } from '@/components/ui/text/Hint';
 import type { MessageAction } from '@/components/ui/text/Message';
 import { useTypingStore } from '@/store/typing';
 import { useColors } from '@/theme/colors';
-import { radius, space, textSizes, useWindowShape } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
 import { warningText } from './fieldText';
-
-const LINES = 3;
 
 type Sentences = readonly (string | false | null | undefined)[];
 
@@ -24,14 +22,10 @@ interface Props {
   action?: MessageAction | null;
 }
 
-/**
- * The one place for all that a sheet has to say. It is always in view and always there, so that a
- * warning is seen wherever its field has scrolled to, and moves no control as it comes and goes.
- */
+/** The one place for all that a sheet has to say, so a warning is seen wherever its field is. */
 export function Advice({ hints, warnings, fault, refused, action }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { panelScale, sidewaysPhone } = useWindowShape();
   const typed = useTypingStore((state) => state.warning);
   const allWarnings = compact([
     fault && refused ? t('draft.refused', { fault }) : fault,
@@ -42,12 +36,9 @@ export function Advice({ hints, warnings, fault, refused, action }: Props) {
   const Sentence = warned ? FieldWarning : Hint;
   return (
     <View
-      testID="sheet-advice"
       style={[
         styles.advice,
-        sidewaysPhone && styles.grow,
         {
-          minHeight: LINES * textSizes.small.lineHeight * panelScale + space.xs,
           backgroundColor: warned ? colors.warningTint : colors.inset,
           borderColor: warned ? colors.warning : colors.inset,
         },
@@ -65,6 +56,7 @@ export function Advice({ hints, warnings, fault, refused, action }: Props) {
 
 const styles = StyleSheet.create({
   advice: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

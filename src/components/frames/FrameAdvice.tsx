@@ -29,8 +29,7 @@ export function FrameAdvice({ index, refused }: { index: number; refused: boolea
     <Advice
       hints={[
         hasMotors ? stepHint : t('frame.noMotors'),
-        hasMotors && tablet && t('frame.markHint'),
-        !connected && t('frame.testNeedsRobot'),
+        connected ? hasMotors && tablet && t('frame.markHint') : t('frame.testNeedsRobot'),
       ]}
       fault={fault}
       refused={refused}

@@ -62,7 +62,6 @@ function FrameForm() {
     exit.stay();
   }
 
-  const homePose = <Button icon="home" label={t('frame.homePose')} onPress={setHomePose} />;
   return (
     <DraftSheet
       title={t('frame.title', { number: index + 1 })}
@@ -70,12 +69,7 @@ function FrameForm() {
       size="large"
       exit={exit}
       advice={<FrameAdvice index={index} refused={refused} />}
-      tools={
-        <>
-          <TestFrameButton />
-          {tablet && homePose}
-        </>
-      }
+      tools={<TestFrameButton />}
       onSave={save}
     >
       <View style={styles.rows}>
@@ -85,7 +79,7 @@ function FrameForm() {
               {t('frame.duration')}
             </Text>
             <DraftNumber field="durationMs" label={t('frame.duration')} />
-            {!tablet && homePose}
+            <Button icon="home" label={t('frame.homePose')} onPress={setHomePose} />
             <Note />
           </Row>
           {motors.map((motor) => (

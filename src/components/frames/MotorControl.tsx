@@ -18,7 +18,7 @@ import { space, useWindowShape } from '@/theme/metrics';
 /** One motor's row in the frame editor. It reads its own part of the draft, and redraws alone. */
 export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor }) {
   const { t } = useTranslation();
-  const { tablet, uprightPhone } = useWindowShape();
+  const { uprightPhone } = useWindowShape();
   const hold = useEditorStore((state) => state.pending?.frame?.values[motor.id]?.hold ?? false);
   const label = fieldLabel(t, motor);
 
@@ -31,22 +31,18 @@ export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor
     />
   );
   return (
-    <>
-      <View style={styles.row}>
-        <View style={[styles.grow, !uprightPhone && styles.oneLine]}>
-          <Text bold numberOfLines={uprightPhone ? 1 : 2} style={!uprightPhone && styles.name}>
-            <Text size="small" color="secondary">{`${motor.port}  `}</Text>
-            {motor.label}
-          </Text>
-          <View style={!uprightPhone && styles.grow}>
-            <MotorSlider motor={motor} hold={hold} label={t('frame.slider', { label })} />
-          </View>
-        </View>
-        {tablet && holdToggle}
-        <DraftNumber field={motor} label={label} />
+    <View style={[styles.row, uprightPhone && styles.wrap]}>
+      <Text bold numberOfLines={2} style={uprightPhone ? styles.line : styles.name}>
+        <Text size="small" color="secondary">{`${motor.port}  `}</Text>
+        {motor.label}
+      </Text>
+      <View style={styles.grow}>
+        <MotorSlider motor={motor} hold={hold} label={t('frame.slider', { label })} />
       </View>
-      {!tablet && holdToggle}
-    </>
+      {!uprightPhone && holdToggle}
+      <DraftNumber field={motor} label={label} />
+      {uprightPhone && holdToggle && <View style={styles.line}>{holdToggle}</View>}
+    </View>
   );
 });
 
@@ -68,8 +64,9 @@ function MotorSlider({ motor, hold, label }: { motor: Motor; hold: boolean; labe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  oneLine: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+  line: { width: '100%' },
   grow: { flex: 1 },
-  name: { width: 150 },
+  name: { width: '19%' },
 });

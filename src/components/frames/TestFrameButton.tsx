@@ -37,6 +37,6 @@ export function TestFrameButton() {
 }
 
 const styles = StyleSheet.create({
-  // As wide for either word, so that the button beside it stays put.
+  // As wide for either word, so that Stop is wherever Test frame was.
   steady: { minWidth: 148 },
 });

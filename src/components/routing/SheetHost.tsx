@@ -1,11 +1,13 @@
 import { Slot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 
 /** Draws a screen with its child route, a sheet, on top. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const covered = useSheetOpen();
+  const sheetOpen = useSheetOpen();
+  // Hiding the screen restyles all of it, which can wait until the sheet has been drawn.
+  const covered = useDeferredValue(sheetOpen) && sheetOpen;
   // `inert` keeps a browser's Tab key out of the screen behind; a phone ignores it.
   const behind = { 'aria-hidden': covered, inert: covered };
   return (

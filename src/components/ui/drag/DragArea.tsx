@@ -8,10 +8,9 @@ const SLOWEST_TAP_MS = 10_000;
 
 /** Follows a finger that drags. */
 export function DragArea({ children, ...handling }: DragAreaProps) {
-  const { gesture, onTouchStart } = gestureFor(handling);
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} onTouchStart={onTouchStart}>
+    <GestureDetector gesture={gestureFor(handling)}>
+      <View collapsable={false} onTouchStart={(touch) => noteTouch(handling.name, touch)}>
         {children}
       </View>
     </GestureDetector>
@@ -21,6 +20,10 @@ export function DragArea({ children, ...handling }: DragAreaProps) {
 /** Known from the touch itself, since a gesture's events carry no time. */
 let touchIsStray = false;
 
+function noteTouch(name: string, touch: GestureResponderEvent) {
+  touchIsStray = isStrayTap(name, touch);
+}
+
 function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandling) {
   function grab(finger: Finger) {
     fingerDown();
@@ -29,11 +32,11 @@ function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandli
   function release({ state }: { state: State }) {
     fingerUp(name);
     // On iOS a pan that never moved ends as failed, though its finger lifted like any other.
-    onRelease(state !== State.CANCELLED);
+    onRelease(state !== State.CANCELLED && !touchIsStray);
   }
 
   const pan = Gesture.Pan().withTestId(name).runOnJS(true).onUpdate(onMove);
-  if (!scrollsPast) return { gesture: pan.minDistance(0).onBegin(grab).onFinalize(release) };
+  if (!scrollsPast) return pan.minDistance(0).onBegin(grab).onFinalize(release);
 
   const tap = Gesture.Tap()
     .withTestId(`${name}-tap`)
@@ -50,10 +53,5 @@ function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandli
     .failOffsetY([-2 * SLOP, 2 * SLOP])
     .onStart(grab)
     .onEnd(release);
-  return {
-    gesture: Gesture.Race(pan, tap),
-    onTouchStart(touch: GestureResponderEvent) {
-      touchIsStray = isStrayTap(name, touch);
-    },
-  };
+  return Gesture.Race(pan, tap);
 }

@@ -38,6 +38,7 @@ interface Press {
 
 function followPress(down: PointerEvent, areaLeft: number, handling: () => DragHandling): Press {
   const listening = new AbortController();
+  const stray = isStrayTap(handling().name, { nativeEvent: down, timeStamp: down.timeStamp });
   const press = { held: true, grabbed: false, end };
   const fingerOf = ({ clientX, clientY }: PointerEvent) => ({
     x: clientX - areaLeft,
@@ -73,13 +74,12 @@ function followPress(down: PointerEvent, areaLeft: number, handling: () => DragH
   });
   on('pointerup', (up) => {
     const tapped = Math.hypot(up.clientX - down.clientX, up.clientY - down.clientY) <= SLOP;
-    const tap = { nativeEvent: down, timeStamp: down.timeStamp };
-    if (tapped && !press.grabbed && !isStrayTap(handling().name, tap)) {
+    if (tapped && !press.grabbed && !stray) {
       // A tap does not count as grabbed, so the browser still moves the focus for it.
       handling().onGrab(fingerOf(up));
       handling().onRelease(true);
     }
-    end(true);
+    end(!stray);
   });
   on('pointercancel', () => end());
 

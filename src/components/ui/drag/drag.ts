@@ -18,7 +18,7 @@ export interface DragHandling {
   scrollsPast?: boolean;
   onGrab: (finger: Finger) => void;
   onMove: (finger: Finger) => void;
-  /** Follows every grab, also one that the system cuts short, which is not `completed`. */
+  /** Follows every grab. One that the system cut short, or a stray tap, is not `completed`. */
   onRelease: (completed: boolean) => void;
 }
 

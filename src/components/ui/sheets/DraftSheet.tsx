@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useWindowShape } from '@/theme/metrics';
 import { Button } from '../buttons/Button';
 import { Row } from '../layout/Row';
 import { Text } from '../text/Text';
@@ -11,11 +10,7 @@ import { useGoBack } from './useGoBack';
 import type { SheetExit } from './useSheetExit';
 
 interface Props extends Omit<SheetProps, 'footer' | 'onClose'> {
-  exit?: SheetExit;
-  /** @deprecated */
-  draft?: { exit: SheetExit };
-  /** @deprecated */
-  fault?: string | null;
+  exit: SheetExit;
   /** Shown to the left of Cancel and Save. */
   tools?: ReactNode;
   saveLabel?: string;
@@ -23,14 +18,19 @@ interface Props extends Omit<SheetProps, 'footer' | 'onClose'> {
 }
 
 /** A sheet with Cancel and Save, which asks before any way out loses a change. */
-export function DraftSheet({ tools, saveLabel, advice, onSave, ...sheet }: Props) {
-  const exit = (sheet.exit ?? sheet.draft?.exit)!;
+export function DraftSheet({ exit, tools, saveLabel, advice, onSave, ...sheet }: Props) {
   const { t } = useTranslation();
-  const { tablet } = useWindowShape();
   const close = useGoBack();
 
-  const footer = exit.asking ? (
-    <DiscardQuestion exit={exit} />
+  const question = exit.asking && <DiscardQuestion />;
+  const footer = question ? (
+    <>
+      {!advice && <Row style={styles.lead}>{question}</Row>}
+      <Row>
+        <Button look="danger" label={t('draft.discard')} onPress={exit.leave} />
+        <Button look="primary" label={t('draft.keep')} onPress={exit.stay} style={styles.keep} />
+      </Row>
+    </>
   ) : (
     <>
       {tools && <Row style={styles.lead}>{tools}</Row>}
@@ -40,29 +40,23 @@ export function DraftSheet({ tools, saveLabel, advice, onSave, ...sheet }: Props
       </Row>
     </>
   );
-  // On a phone the question needs the advice's room.
-  const advises = tablet || !exit.asking;
-  return <Sheet {...sheet} advice={advises && advice} footer={footer} onClose={close} />;
+  return (
+    <Sheet {...sheet} advice={advice && (question || advice)} footer={footer} onClose={close} />
+  );
 }
 
-function DiscardQuestion({ exit }: { exit: SheetExit }) {
+function DiscardQuestion() {
   const { t } = useTranslation();
   useAnnouncement(t('draft.question'));
-  // "Keep editing" is wide enough to cover where Cancel was, so a double tap loses nothing.
   return (
-    <>
-      <Text role="alert" bold style={styles.lead}>
-        {t('draft.question')}
-      </Text>
-      <Row>
-        <Button look="danger" label={t('draft.discard')} onPress={exit.leave} />
-        <Button look="primary" label={t('draft.keep')} onPress={exit.stay} style={styles.keep} />
-      </Row>
-    </>
+    <Text role="alert" bold>
+      {t('draft.question')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   lead: { flexGrow: 1, flexShrink: 1 },
+  // Wide enough to cover where Cancel was, so a double tap loses nothing.
   keep: { minWidth: 180 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/theme/colors';
-import { radius, space, useWindowShape } from '@/theme/metrics';
+import { radius, space, textSizes, useWindowShape } from '@/theme/metrics';
 import { Button } from '../buttons/Button';
 import { isStrayTap } from '../buttons/strayTap';
 import { KEEP_FOCUS, useFocusWhileOpen, useKeyPress } from '../keys/keyboard';
@@ -12,6 +12,7 @@ import { Row } from '../layout/Row';
 import { PanelText, Text } from '../text/Text';
 
 const WIDTHS = { small: 440, medium: 680, large: 860 };
+const ADVICE_LINES = 3;
 
 export interface SheetProps {
   title: string;
@@ -19,8 +20,9 @@ export interface SheetProps {
   heading?: ReactNode;
   /** A small sheet stays a card on a phone; the others fill it. */
   size?: keyof typeof WIDTHS;
-  /** These two stay in view, above the keyboard. */
+  /** Has room of its own by the footer, so that it moves no control as it changes. */
   advice?: ReactNode;
+  /** Stays in view, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
   onClose: () => void;
@@ -31,10 +33,13 @@ export function Sheet(props: SheetProps) {
   const { title, heading, size = 'small', advice, footer, children, onClose } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const { tablet, sidewaysPhone, gutter } = useWindowShape();
+  const { tablet, sidewaysPhone, width, gutter, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const card = useRef<View>(null);
   const fills = !tablet && size !== 'small';
+  const roomy = size === 'large' && width >= WIDTHS.large * panelScale;
+  const adviceBeside = Boolean(advice) && (sidewaysPhone || roomy);
+  const minHeight = ADVICE_LINES * textSizes.small.lineHeight * panelScale + space.xs;
 
   useFocusWhileOpen(card);
   useKeyPress(({ key }) => key === 'Escape', onClose);
@@ -86,11 +91,15 @@ export function Sheet(props: SheetProps) {
                 {...KEEP_FOCUS}
                 style={[
                   styles.foot,
-                  sidewaysPhone && Boolean(advice) && styles.oneRow,
+                  adviceBeside && styles.oneRow,
                   { paddingHorizontal: gutter, borderColor: colors.divider },
                 ]}
               >
-                {advice}
+                {advice && (
+                  <View style={[styles.advice, adviceBeside && styles.grow, { minHeight }]}>
+                    {advice}
+                  </View>
+                )}
                 <Row wrap style={styles.buttons}>
                   {footer}
                 </Row>
@@ -115,5 +124,6 @@ const styles = StyleSheet.create({
   low: { gap: space.sm },
   foot: { gap: space.sm, paddingVertical: space.sm, borderTopWidth: 1 },
   oneRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  advice: { justifyContent: 'center' },
   buttons: { justifyContent: 'flex-end' },
 });
