@@ -73,7 +73,7 @@ test.each([
 
   const { title, inBrowser, ...paragraphs } = words.privacy;
   await press(title);
-  Object.values(paragraphs).forEach(sees);
+  [title, ...Object.values(paragraphs)].forEach(sees);
   seesNo(inBrowser);
   expect(paragraphs.keeping).toContain(words.settings.crashReports);
 });
