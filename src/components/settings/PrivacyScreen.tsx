@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { Card } from '@/components/ui/layout/Card';
 import { Page } from '@/components/ui/layout/Page';
 import { Text } from '@/components/ui/text/Text';
+import { BIN_DAYS } from '@/lib/storage/bin';
 
 const PARAGRAPHS = [
   'collecting',
@@ -18,7 +19,7 @@ export function PrivacyScreen() {
     <Page>
       <Card>
         {PARAGRAPHS.map((paragraph) => (
-          <Text key={paragraph}>{t(`privacy.${paragraph}`)}</Text>
+          <Text key={paragraph}>{t(`privacy.${paragraph}`, { days: BIN_DAYS })}</Text>
         ))}
       </Card>
     </Page>

@@ -27,7 +27,7 @@ export const app = inEveryLanguage({
       collecting:
         'This app has no accounts, adverts or tracking. It sends nothing about you or your projects to its makers.',
       keeping:
-        'It keeps your projects, your settings and the ID of your last robot on this device. While “Crash reports” is on, it also notes errors there. A deleted project stays in “Recently deleted” for 30 days.',
+        'It keeps your projects, your settings and the ID of your last robot on this device. While “Crash reports” is on, it also notes errors there. A deleted project stays in “Recently deleted” for {{days}} days.',
       onDevice:
         'If this device makes backups, for example to iCloud or Google, they can include all of this. Removing the app removes it from the device, but not from a backup.',
       inBrowser:
@@ -64,7 +64,7 @@ export const app = inEveryLanguage({
       collecting:
         '這個 App 不需要帳號，沒有廣告，也不會追蹤你。它不會把你的資料或作品傳送給開發者。',
       keeping:
-        '你的作品、設定，以及上次連線的機器人識別碼，都儲存在這部裝置上。開啟「錯誤報告」時，錯誤也會記錄在裝置上。刪除的作品會在「最近刪除」保留 30 天。',
+        '你的作品、設定，以及上次連線的機器人識別碼，都儲存在這部裝置上。開啟「錯誤報告」時，錯誤也會記錄在裝置上。刪除的作品會在「最近刪除」保留 {{days}} 天。',
       onDevice:
         '如果這部裝置會備份（例如備份到 iCloud 或 Google），備份可能包含以上資料。移除 App 會刪除裝置上的資料，但不會刪除備份。',
       inBrowser:
@@ -100,7 +100,7 @@ export const app = inEveryLanguage({
       title: '隐私',
       collecting: '本应用不需要账号，没有广告，也不会跟踪你。它不会把你的信息或作品发给开发者。',
       keeping:
-        '你的作品、设置，以及上次连接的机器人的标识，都保存在本设备上。打开“错误报告”时，错误也会记在本设备上。删除的作品会在“最近删除”里保留 30 天。',
+        '你的作品、设置，以及上次连接的机器人的标识，都保存在本设备上。打开“错误报告”时，错误也会记在本设备上。删除的作品会在“最近删除”里保留 {{days}} 天。',
       onDevice:
         '如果本设备会备份（比如备份到 iCloud 或其他云服务），备份里可能包含以上内容。卸载应用会删除设备上的数据，但不会删除备份。',
       inBrowser:

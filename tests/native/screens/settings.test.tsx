@@ -73,7 +73,7 @@ test.each([
 
   const { title, inBrowser, ...paragraphs } = words.privacy;
   await press(title);
-  [title, ...Object.values(paragraphs)].forEach(sees);
+  for (const text of [title, ...Object.values(paragraphs)]) sees(say(text, { days: 30 }));
   seesNo(inBrowser);
   expect(paragraphs.keeping).toContain(words.settings.crashReports);
 });
