@@ -1,5 +1,6 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import type { Port } from '@/lib/kit';
+import { sharedReading } from './sharedReading';
 
 const shared = {
   primary: '#155DFC',
@@ -66,6 +67,8 @@ export const PORT_COLORS: Record<Port, string> = {
   M4: '#B0607F',
 };
 
-export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
-}
+const readColors = () => (Appearance.getColorScheme() === 'dark' ? dark : light);
+
+export const useColors = sharedReading(readColors, (onChange) =>
+  Appearance.addChangeListener(onChange),
+);

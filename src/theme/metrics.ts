@@ -1,27 +1,12 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions } from 'react-native';
+import { sharedReading } from './sharedReading';
+import { MAX_PANEL_TEXT_SCALE, space } from './sizes';
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
-
-/** The smallest side of anything that can be tapped. */
-export const TARGET = 48;
-export const ICON = 20;
-export const DISABLED_OPACITY = 0.4;
-
-export const textSizes = {
-  title: { fontSize: 22, lineHeight: 28 },
-  body: { fontSize: 16, lineHeight: 22 },
-  small: { fontSize: 14, lineHeight: 20 },
-} as const;
-
-/** Running text follows the system's size up to double. */
-export const MAX_TEXT_SCALE = 2;
-/** Bars, tiles and cards stop growing sooner, so that the whole editor stays on the screen. */
-export const MAX_PANEL_TEXT_SCALE = 1.4;
+export * from './sizes';
 
 /** A window has exactly one of three shapes. A small tablet with large text counts as a phone. */
-export function useWindowShape() {
-  const { width, height, fontScale } = useWindowDimensions();
+function readWindowShape() {
+  const { width, height, fontScale } = Dimensions.get('window');
   const panelScale = Math.min(Math.max(fontScale, 1), MAX_PANEL_TEXT_SCALE);
   const sidewaysPhone = height < 500;
   const uprightPhone = !sidewaysPhone && width / panelScale < 700;
@@ -29,3 +14,7 @@ export function useWindowShape() {
   const gutter = tablet ? space.md : space.sm;
   return { width, height, panelScale, tablet, uprightPhone, sidewaysPhone, gutter };
 }
+
+export const useWindowShape = sharedReading(readWindowShape, (onChange) =>
+  Dimensions.addEventListener('change', onChange),
+);
