@@ -1,24 +1,33 @@
+import { mapValues } from 'es-toolkit';
 import { createStore, useStore } from 'zustand';
+import type { Position } from '@/lib/motion/score';
 import { createThrottle } from '@/lib/throttle';
 import { player, usePlaybackStore } from './playback';
 
 const DIALS_EVERY_MS = 60;
-const READOUT_EVERY_MS = 300;
+/** A finger looks for a number, so it is answered sooner than someone who only watches. */
+const READOUT_EVERY_MS = { play: 300, scrub: 150 };
+const RESTS_AFTER_MS = 300;
 
 export interface Playhead {
   elapsedMs: number;
-  /** On a pass after the first, where frame 1 follows the last frame. */
+  /** Loop has come round, so frame 1 follows the last frame. */
   looped: boolean;
+  /** Null where an edit or a button put it, or play ended. */
+  movedBy: Mover | null;
 }
 
-const createPace = () => createStore<Playhead>(() => ({ elapsedMs: 0, looped: false }));
+type Mover = 'play' | 'scrub';
+
+const createPace = () =>
+  createStore<Playhead>(() => ({ elapsedMs: 0, looped: false, movedBy: null }));
 
 /**
  * One playhead at four paces. Drawing shares the robot's thread, so each part takes the slowest
  * that will do, and each pace is a store of its own that wakes no other's listeners.
  */
 export const playhead = {
-  /** On every display frame: feed it to an animated style, never render from it. */
+  /** On every display frame: feed it to a moving view, never render from it. */
   live: createPace(),
   /** About as often as a servo gets a new angle. */
   dials: createPace(),
@@ -35,25 +44,31 @@ export function usePlayhead<Part>(pace: Exclude<Pace, 'live'>, partOf: (at: Play
 }
 
 const dials = createThrottle(DIALS_EVERY_MS);
-const readout = createThrottle(READOUT_EVERY_MS);
+const readouts = mapValues(READOUT_EVERY_MS, createThrottle);
 let restTimer: ReturnType<typeof setTimeout> | undefined;
 
 const catchUp = (pace: Pace) => () => playhead[pace].setState(playhead.live.getState(), true);
 
-function standAt(at: Playhead) {
-  Object.values(playhead).forEach((pace) => pace.setState(at, true));
+/** Brings every pace to where the playhead is, without waiting for its turn. */
+export function settlePlayhead() {
+  Object.values(playhead).forEach((pace) => pace.setState(playhead.live.getState(), true));
+}
+
+function standAt(position: Position) {
+  playhead.live.setState({ ...position, movedBy: null }, true);
+  settlePlayhead();
 }
 
 export function restPlayhead(elapsedMs: number) {
   standAt({ elapsedMs, looped: false });
 }
 
-export function movePlayhead(to: Playhead) {
-  playhead.live.setState(to, true);
+export function movePlayhead(to: Position, movedBy: Mover) {
+  playhead.live.setState({ ...to, movedBy }, true);
   dials.run(catchUp('dials'));
-  readout.run(catchUp('readout'));
+  readouts[movedBy].run(catchUp('readout'));
   clearTimeout(restTimer);
-  restTimer = setTimeout(catchUp('resting'), READOUT_EVERY_MS);
+  restTimer = setTimeout(catchUp('resting'), RESTS_AFTER_MS);
 }
 
 /** Keeps the playhead with the player while a timeline plays. Returns how to stop doing so. */
@@ -62,7 +77,7 @@ export function followPlayer(): () => void {
 
   function keepUp() {
     const position = player.position();
-    if (position) movePlayhead(position);
+    if (position) movePlayhead(position, 'play');
     displayFrame = requestAnimationFrame(keepUp);
   }
 

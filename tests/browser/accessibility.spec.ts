@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import axe from 'axe-core';
+import { withGroups } from '../support/projects';
 import { sortingArm } from '../support/sortingArm';
 import { addRobot } from './device';
 import { button, cards, connectRobot, openStored } from './student';
@@ -20,7 +21,16 @@ const TOUR = {
     await button(page, 'Back').tap();
     await connectRobot(page);
   },
-  'motor sheet': (page) => page.getByTestId('motor-tile').nth(2).tap(),
+  'a range': async (page) => {
+    await page.getByTestId('select').tap();
+    await cards(page).first().tap();
+  },
+  fit: (page) => page.getByTestId('fit').tap(),
+  'motor sheet': async (page) => {
+    await page.getByTestId('end-select').tap();
+    await page.getByTestId('fit').tap();
+    await page.getByTestId('motor-tile').nth(2).getByText('Gripper').tap();
+  },
   'frame sheet': async (page) => {
     await button(page, 'Cancel').tap();
     await cards(page).filter({ hasText: 'Grab' }).tap();
@@ -51,7 +61,7 @@ for (const [colorScheme, viewport] of [
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await addRobot(page);
-    await openStored(page, sortingArm());
+    await openStored(page, withGroups(sortingArm(), [2, 3, 4, 'Wave']));
     for (const [place, goThere] of Object.entries(TOUR)) {
       await goThere(page);
       await expect(page.getByTestId('emergency-stop')).toBeVisible();

@@ -1,63 +1,80 @@
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotorPanel } from '@/components/motors/MotorPanel';
-import { FrameStrip } from '@/components/timeline/FrameStrip';
+import { Timeline } from '@/components/timeline/Timeline';
 import { Card } from '@/components/ui/layout/Card';
+import { Row } from '@/components/ui/layout/Row';
 import { PanelText } from '@/components/ui/text/Text';
-import { useOpenProject } from '@/hooks/useOpenProject';
-import { timelineOf } from '@/lib/motion/timeline';
-import { clamp } from '@/lib/range';
-import { space, useWindowShape } from '@/theme/metrics';
-import { NextStep } from './NextStep';
+import { useEditorStore } from '@/store/editor';
+import { space, TARGET, useWindowShape } from '@/theme/metrics';
+import { sizeEditor } from './editorSize';
+import { FollowSwitch } from './FollowSwitch';
+import { HintLine } from './HintLine';
 import { Toolbar } from './Toolbar';
 import { UndoButtons } from './UndoButtons';
+import { FitButton, SelectButton } from './ViewButtons';
 
-/** The timeline's part of the window. It takes the room that a single row of tiles leaves. */
-const TIMELINE_SHARE = { usual: 0.47, fewMotors: 0.56 };
-const TIMELINE_HEIGHT = { min: 280, max: 520 };
-const MOTORS_MIN_HEIGHT = 230;
-const WIDE_TILE = 220;
+/** At this width the words of the switch break evenly in all three languages. */
+const TWO_LINE_SWITCH = 118;
 
 /** Motors above the timeline or, on a phone held sideways, beside it. */
 export function Editor() {
-  const { id, loop, motors, frames } = useOpenProject();
-  const { width, height, sidewaysPhone, uprightPhone, tablet, gutter, panelScale } =
-    useWindowShape();
-  const { bottom } = useSafeAreaInsets();
-  const timeline = timelineOf({ motors, frames });
+  const shape = useWindowShape();
+  const insets = useSafeAreaInsets();
+  const motorCount = useEditorStore(({ project }) => project.motors.length);
+  const hasGroups = useEditorStore(({ project }) => project.groups.length > 0);
 
-  const oneRow = (motors.length + 1) * WIDE_TILE * panelScale <= width;
-  const least = TIMELINE_HEIGHT.min * Math.sqrt(panelScale);
-  const share = oneRow ? TIMELINE_SHARE.fewMotors : TIMELINE_SHARE.usual;
-  const timelineHeight = clamp(height * share, least, TIMELINE_HEIGHT.max);
-  const paddingBottom = Math.max(bottom, gutter);
-  const minHeight =
-    paddingBottom + (sidewaysPhone ? least : timelineHeight + MOTORS_MIN_HEIGHT * panelScale);
+  const { tablet, uprightPhone, sidewaysPhone, gutter } = shape;
+  const paddingBottom = Math.max(insets.bottom, gutter);
+  const barHeight = TARGET + 2 * (sidewaysPhone ? space.xs : space.sm);
+  const width = shape.width - insets.left - insets.right - 2 * gutter;
+  const height = shape.height - insets.top - barHeight - paddingBottom;
+  const size = useMemo(
+    () => sizeEditor({ ...shape, width, height }, motorCount, hasGroups),
+    [shape, width, height, motorCount, hasGroups],
+  );
 
   return (
     <PanelText>
       {/* Scrolls only when banners or large text leave too little room. */}
       <ScrollView
         alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
         contentContainerStyle={[
-          styles.editor,
+          styles.grow,
           sidewaysPhone && styles.sideways,
-          { minHeight, paddingBottom, paddingHorizontal: gutter },
+          { minHeight: size.leastHeight + paddingBottom, paddingBottom, paddingHorizontal: gutter },
         ]}
       >
-        <View style={styles.motors}>
-          <MotorPanel projectId={id} timeline={timeline} tools={uprightPhone && <UndoButtons />} />
-          <NextStep timeline={timeline} />
+        <View style={{ width: size.motorsWidth }}>
+          <MotorPanel grid={size.tiles} />
+          {tablet ? (
+            <Row style={styles.between}>
+              <HintLine size={size} />
+              <View>
+                <FollowSwitch />
+              </View>
+            </Row>
+          ) : (
+            <>
+              <Row style={styles.phoneTools}>
+                <View
+                  style={[styles.phoneSwitch, { maxWidth: TWO_LINE_SWITCH * shape.panelScale }]}
+                >
+                  <FollowSwitch />
+                </View>
+                {uprightPhone && <UndoButtons />}
+                <SelectButton iconOnly />
+                <FitButton iconOnly />
+              </Row>
+              <HintLine size={size} />
+            </>
+          )}
         </View>
-        <Card
-          style={[
-            styles.timeline,
-            !tablet && styles.tight,
-            sidewaysPhone ? styles.beside : { height: timelineHeight },
-          ]}
-        >
-          <Toolbar timeline={timeline} loop={loop} />
-          <FrameStrip projectId={id} timeline={timeline} loop={loop} />
+        <Card style={[styles.timeline, { padding: size.timelinePadding }]}>
+          <Toolbar wide={size.wide} />
+          <Timeline size={size.strip} />
         </Card>
       </ScrollView>
     </PanelText>
@@ -65,10 +82,10 @@ export function Editor() {
 }
 
 const styles = StyleSheet.create({
-  editor: { flex: 1, gap: space.sm },
-  sideways: { flexDirection: 'row' },
-  motors: { flex: 3, gap: space.sm },
-  timeline: { gap: 0 },
-  tight: { padding: space.sm },
-  beside: { flex: 5 },
+  grow: { flex: 1 },
+  sideways: { flexDirection: 'row', gap: space.sm },
+  between: { marginVertical: space.sm, gap: space.md },
+  phoneTools: { marginTop: space.xs, gap: space.xs },
+  phoneSwitch: { flexShrink: 1, marginRight: 'auto' },
+  timeline: { flex: 1, gap: 0 },
 });

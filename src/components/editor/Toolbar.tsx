@@ -2,34 +2,56 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StopButton } from '@/components/connection/StopButton';
+import { RangeToolbar } from '@/components/ranges/RangeToolbar';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
-import type { Timeline } from '@/lib/motion/timeline';
-import { toggleLoop } from '@/lib/project/projectEdits';
 import { useConnected } from '@/store/connection';
-import { edit } from '@/store/editor';
-import { player } from '@/store/playback';
-import { restPlayhead, usePlayhead } from '@/store/playhead';
-import { space, useWindowShape } from '@/theme/metrics';
+import { useEditorStore } from '@/store/editor';
+import { toggleLoop } from '@/store/edits';
+import { usePlayhead } from '@/store/playhead';
+import { goToStart, play } from '@/store/playing';
+import { space, TARGET, useWindowShape } from '@/theme/metrics';
+import { SwitchButton } from './SwitchButton';
+import { FitButton, SelectButton } from './ViewButtons';
 
-export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean }) {
+/** One row, whatever it holds. A phone has Select and Fit above it. */
+export function Toolbar({ wide }: { wide: boolean }) {
+  const { tablet } = useWindowShape();
+  const selecting = useEditorStore(({ selection }) => selection.selecting);
+
+  return (
+    <Row style={[styles.toolbar, !wide && styles.tight]}>
+      {selecting ? (
+        <View style={styles.grow}>
+          <RangeToolbar />
+        </View>
+      ) : (
+        <>
+          <PlayButtons wide={wide} />
+          <TimeReadout wide={wide} />
+          {tablet && <SelectButton />}
+        </>
+      )}
+      {tablet && <FitButton iconOnly={selecting || !wide} />}
+    </Row>
+  );
+}
+
+function PlayButtons({ wide }: { wide: boolean }) {
   const { t } = useTranslation();
   const { tablet } = useWindowShape();
   const connected = useConnected();
-
-  function goToStart() {
-    if (connected) player.goToStart(timeline.motors);
-    restPlayhead(0);
-  }
+  const loop = useEditorStore(({ project }) => project.loop);
+  const empty = useEditorStore(({ project }) => project.frames.length === 0);
 
   return (
-    <Row wrap style={!tablet && styles.tight}>
+    <>
       <Button
         testID="connect"
         icon="bluetooth"
-        iconOnly={!tablet}
+        iconOnly={!wide}
         label={t('connect.title')}
         onPress={() => router.navigate('/connect')}
       />
@@ -39,40 +61,41 @@ export function Toolbar({ timeline, loop }: { timeline: Timeline; loop: boolean 
         icon="play"
         iconOnly={!tablet}
         label={t('editor.play')}
-        disabled={!connected || timeline.frames.length === 0}
-        onPress={() => player.play(timeline, { loop })}
+        disabled={!connected || empty}
+        onPress={play}
       />
       <StopButton testID="stop" icon="stop" iconOnly={!tablet} label={t('common.stop')} />
-      <Button
+      <SwitchButton
         testID="loop"
-        role="switch"
-        aria-checked={loop}
-        look={loop ? 'selected' : 'plain'}
+        on={loop}
         icon="loop"
-        iconOnly={!tablet}
+        iconOnly={!wide}
         label={t('editor.loop')}
-        onPress={() => edit(toggleLoop)}
+        onPress={toggleLoop}
       />
-      <Button icon="home" iconOnly={!tablet} label={t('editor.goToStart')} onPress={goToStart} />
-      <TimeReadout totalMs={timeline.totalMs} />
-    </Row>
+      <Button icon="toStart" iconOnly={!wide} label={t('editor.goToStart')} onPress={goToStart} />
+    </>
   );
 }
 
-/** Two short lines where that keeps it beside the buttons; otherwise one, which may go under them. */
-function TimeReadout({ totalMs }: { totalMs: number }) {
+function TimeReadout({ wide }: { wide: boolean }) {
   const { t } = useTranslation();
-  const { tablet, uprightPhone, panelScale } = useWindowShape();
+  const totalMs = useEditorStore(({ timeline }) => timeline.totalMs);
   const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
-  const size = tablet ? 'body' : 'small';
-  const stacked = !uprightPhone || panelScale === 1;
+  // Two lines beside five buttons leave no room for larger text.
+  const look = {
+    size: wide ? 'body' : 'small',
+    allowFontScaling: wide,
+    tabular: true,
+    numberOfLines: 1,
+  } as const;
   return (
-    <View style={[styles.time, !stacked && styles.oneLine]}>
-      <Text testID="elapsed" size={size} bold tabular color="primaryText">
+    <View style={[styles.grow, wide ? styles.oneLine : styles.twoLines]}>
+      <Text testID="elapsed" {...look} bold color="primaryText">
         <ElapsedSeconds />
       </Text>
-      <Text testID="total" size={size} tabular>
-        {stacked ? total : ` / ${total}`}
+      <Text testID="total" {...look}>
+        {wide ? `/ ${total}` : total}
       </Text>
     </View>
   );
@@ -83,7 +106,14 @@ function ElapsedSeconds() {
 }
 
 const styles = StyleSheet.create({
+  toolbar: { height: TARGET },
   tight: { gap: space.xs },
-  time: { flexGrow: 1, alignItems: 'flex-end' },
-  oneLine: { flexDirection: 'row', justifyContent: 'flex-end' },
+  grow: { flex: 1 },
+  twoLines: { alignItems: 'flex-end' },
+  oneLine: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingRight: space.sm,
+  },
 });

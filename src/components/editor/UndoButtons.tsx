@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { useKeyPress } from '@/components/ui/keys/keyboard';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
-import type { Direction } from '@/lib/project/history';
-import { travel, useEditorStore } from '@/store/editor';
+import type { Direction } from '@/lib/editor/history';
+import { stepHistory, useEditorStore } from '@/store/editor';
 
 export function UndoButtons() {
   return (
@@ -21,7 +21,7 @@ function HistoryButton({ direction }: { direction: Direction }) {
 
   useKeyPress(
     (event) => available && directionOf(event) === direction,
-    () => travel(direction),
+    () => stepHistory(direction),
   );
 
   return (
@@ -31,7 +31,7 @@ function HistoryButton({ direction }: { direction: Direction }) {
       iconOnly
       label={t(`editor.${direction}`)}
       disabled={!available}
-      onPress={() => travel(direction)}
+      onPress={() => stepHistory(direction)}
     />
   );
 }

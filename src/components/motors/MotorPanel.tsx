@@ -1,89 +1,56 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { openMotorSheet } from '@/components/routing/editorSheets';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
-import { Row } from '@/components/ui/layout/Row';
 import { Hint } from '@/components/ui/text/Hint';
-import { Text } from '@/components/ui/text/Text';
-import type { Timeline } from '@/lib/motion/timeline';
 import { MAX_MOTORS } from '@/lib/project/model';
-import { space, useWindowShape } from '@/theme/metrics';
+import { useEditorStore } from '@/store/editor';
+import { AllValues } from './AllValues';
+import { MotorRows } from './MotorRows';
 import { MotorTile } from './MotorTile';
-import { TILE_GAP, tileSize } from './tileSize';
+import { createRowScroller } from './rowScroller';
+import { TILE_GAP, type TileGrid } from './tileGrid';
 
-interface Props {
-  projectId: string;
-  timeline: Timeline;
-  /** Shown at the right of the heading. */
-  tools?: ReactNode;
-}
-
-export function MotorPanel({ projectId, timeline, tools }: Props) {
+export function MotorPanel({ grid }: { grid: TileGrid }) {
   const { t } = useTranslation();
-  const { width, height, tablet, gutter, panelScale } = useWindowShape();
-  const [area, setArea] = useState({ width: width - 2 * gutter, height: height / 3 });
-  const { motors } = timeline;
-  // A phone shows few tiles, and a slot after the last one would be out of sight.
-  const addInHeading = !tablet && motors.length > 0;
-  const size = tileSize(motors.length + (addInHeading ? 0 : 1), area, panelScale);
+  const motors = useEditorStore((state) => state.project.motors);
+  const [scroller] = useState(createRowScroller);
+  const { width, height, columns, viewHeight } = grid;
   const full = motors.length >= MAX_MOTORS;
-  const reason = full && <Hint text={t('motor.full', { max: MAX_MOTORS })} />;
-
-  const add = (
-    <AddSlot
-      testID="add-motor"
-      label={t('motor.add')}
-      iconOnly={addInHeading}
-      disabled={full}
-      onPress={() =>
-        router.navigate({ pathname: '/project/[projectId]/motor', params: { projectId } })
-      }
-      style={!addInHeading && { width: size.width, height: size.height }}
-    />
-  );
+  const someHidden = Math.ceil(motors.length / columns) * height > viewHeight;
 
   return (
-    <View style={styles.panel}>
-      <Row>
-        <Text role="heading" bold>
-          {t('motor.heading')}
-        </Text>
-        <Text size="small" color="secondary" tabular numberOfLines={1} style={styles.count}>
-          {motors.length} / {MAX_MOTORS}
-        </Text>
-        {addInHeading && add}
-        {tools}
-      </Row>
-      <ScrollView
-        nestedScrollEnabled
-        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.tiles}
+    <View>
+      <MotorRows
+        scroller={scroller}
+        rows={{ top: 0, height, gap: TILE_GAP, columns }}
+        hasKnobs
+        style={{ height: viewHeight }}
+        contentStyle={styles.tiles}
       >
-        {addInHeading && reason && <View style={styles.wholeRow}>{reason}</View>}
         {motors.map((motor) => (
-          <MotorTile
-            key={motor.id}
-            projectId={projectId}
-            timeline={timeline}
-            motor={motor}
-            size={size}
-          />
+          <MotorTile key={motor.id} motor={motor} size={grid} />
         ))}
-        {!addInHeading && add}
-        {!addInHeading && reason && (
-          <View style={[styles.reason, { width: size.width }]}>{reason}</View>
+        <AddSlot
+          testID="add-motor"
+          label={t('motor.add')}
+          disabled={full}
+          onPress={() => openMotorSheet()}
+          style={{ width, height }}
+        />
+        {full && (
+          <View style={[styles.reason, { flexBasis: width }]}>
+            <Hint text={t('motor.full', { max: MAX_MOTORS })} />
+          </View>
         )}
-      </ScrollView>
+      </MotorRows>
+      {someHidden && <AllValues motors={motors} columns={columns} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: space.sm },
-  count: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  wholeRow: { width: '100%' },
-  reason: { justifyContent: 'center' },
+  reason: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,101 +1,101 @@
-import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openMotorSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
-import { Row } from '@/components/ui/layout/Row';
+import { Drawing } from '@/components/ui/drawing/Drawing';
+import { roundedBox } from '@/components/ui/drawing/shape';
 import { Icon } from '@/components/ui/text/Icon';
 import { Text } from '@/components/ui/text/Text';
-import { valueAt, type Timeline } from '@/lib/motion/timeline';
+import { useAtPlayhead } from '@/hooks/useAtPlayhead';
 import type { Motor } from '@/lib/project/model';
-import { usePlayhead } from '@/store/playhead';
+import { shownValue } from '@/store/shownValues';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
-import { MotorPicture } from './MotorPicture';
-import { PortChip } from './PortChip';
-import type { TileSize } from './tileSize';
-import { useDialTurn } from './useDialTurn';
+import { Knob } from './Knob';
+import { knobTrack } from './knobTrack';
+import { MotorReadout } from './MotorReadout';
+import type { TileSize } from './tileGrid';
+import { trackShapes } from './trackShapes';
 import { valueText } from './valueText';
-import { SpeedArrow } from './Wheel';
+import { Spokes } from './Spokes';
 
 interface Props {
-  projectId: string;
-  timeline: Timeline;
   motor: Motor;
   size: TileSize;
 }
 
-export function MotorTile({ projectId, timeline, motor, size }: Props) {
+export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const value = useAtPlayhead('resting', (state, at) => Math.round(shownValue(state, at, motor)));
+  const track = knobTrack(size);
   const type = t(`motor.${motor.type}`);
-  const value = useValue(timeline, motor, 'resting');
-  const turn = useDialTurn(timeline, motor);
+  const open = () => openMotorSheet(motor.id);
 
   return (
-    <Touch
-      testID="motor-tile"
-      label={[motor.port, type, motor.label, valueText(motor, value)].join(', ')}
-      onPress={() =>
-        router.navigate({
-          pathname: '/project/[projectId]/motor',
-          params: { projectId, motorId: motor.id },
-        })
-      }
-      style={[
-        styles.tile,
-        { width: size.width, height: size.height },
-        { backgroundColor: colors.card, borderColor: colors.border },
-      ]}
-    >
-      <Row style={styles.line}>
-        <PortChip port={motor.port} />
-        <Text size="small" color="secondary" numberOfLines={1} style={styles.type}>
-          {type}
+    <View>
+      <Touch
+        testID="motor-tile"
+        label={`${motor.port}, ${type}, ${motor.label}, ${valueText(motor, value)}`}
+        onPress={open}
+        style={[styles.tile, { width: size.width, height: size.height }]}
+      >
+        <TileFace motor={motor} size={size} type={type} />
+      </Touch>
+      <Knob motor={motor} track={track} value={value} onTap={open} />
+    </View>
+  );
+});
+
+function TileFace({ motor, size, type }: Props & { type: string }) {
+  const colors = useColors();
+  const { width, height, compact } = size;
+  const track = knobTrack(size);
+  const outline = roundedBox(0.5, 0.5, width - 1, height - 1, radius.md);
+  const textSize = compact ? 'small' : 'body';
+  const readout = (
+    <Text size={textSize} bold tabular color="primaryText" style={styles.last}>
+      <MotorReadout motor={motor} />
+    </Text>
+  );
+
+  return (
+    <>
+      <Drawing
+        width={width}
+        height={height}
+        shapes={[
+          { d: outline, fill: colors.card, stroke: colors.border },
+          ...trackShapes(track, motor, colors),
+        ]}
+      />
+      {motor.type === 'dc' && <Spokes motor={motor} track={track} />}
+      <View style={styles.line}>
+        <Text size="small" bold color="secondary">
+          {motor.port}
         </Text>
-        {motor.reversed && <Icon name="reversed" color="secondary" size={16} />}
-      </Row>
-      <View style={styles.picture}>
-        <MotorPicture
-          motor={motor}
-          height={size.pictureHeight}
-          turn={turn}
-          arrow={<MovingArrow timeline={timeline} motor={motor} />}
-        />
+        {motor.reversed && <Icon name="reversed" color="secondary" size={14} />}
+        {compact ? (
+          readout
+        ) : (
+          <Text size="small" color="secondary" style={styles.last}>
+            {type}
+          </Text>
+        )}
       </View>
-      <Row style={styles.line}>
-        <Text bold numberOfLines={1} style={styles.label}>
+      <View style={styles.line}>
+        <Text size={textSize} bold numberOfLines={1} style={styles.label}>
           {motor.label}
         </Text>
-        <Text bold tabular color="primaryText">
-          <Readout timeline={timeline} motor={motor} />
-        </Text>
-      </Row>
-    </Touch>
+        {!compact && readout}
+      </View>
+    </>
   );
-}
-
-type MotorProps = Pick<Props, 'timeline' | 'motor'>;
-
-function useValue(timeline: Timeline, motor: Motor, pace: 'readout' | 'resting') {
-  return usePlayhead(pace, ({ elapsedMs, looped }) =>
-    Math.round(valueAt(timeline, motor, elapsedMs, looped)),
-  );
-}
-
-// These two listen to the playhead themselves, so that playing renders no tile, nor even its Text.
-
-function Readout({ timeline, motor }: MotorProps) {
-  return valueText(motor, useValue(timeline, motor, 'readout'));
-}
-
-function MovingArrow({ timeline, motor }: MotorProps) {
-  return <SpeedArrow motor={motor} speed={useValue(timeline, motor, 'readout')} />;
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: space.sm, borderWidth: 1, borderRadius: radius.md },
-  line: { gap: space.xs },
-  type: { flex: 1, textAlign: 'right' },
-  picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  tile: { justifyContent: 'space-between', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: { flex: 1 },
+  last: { marginLeft: 'auto' },
 });

@@ -1,59 +1,46 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/buttons/Button';
+import { StyleSheet } from 'react-native';
+import { valueText } from '@/components/motors/valueText';
+import { openFrameMenu, openFrameSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
-import { Row } from '@/components/ui/layout/Row';
-import { Icon } from '@/components/ui/text/Icon';
-import { Text } from '@/components/ui/text/Text';
+import { Drawing } from '@/components/ui/drawing/Drawing';
 import { formatSeconds } from '@/i18n/format';
-import { summariseFrame } from '@/lib/motion/frameSummary';
-import { findRush } from '@/lib/motion/servoSpeed';
-import { frameIndexAt, type Timeline } from '@/lib/motion/timeline';
-import { usePlayhead } from '@/store/playhead';
 import { useColors } from '@/theme/colors';
-import { radius, space, TARGET, useWindowShape } from '@/theme/metrics';
-import { FrameCurves } from './FrameCurves';
-import { FrameSummary, summaryCells } from './FrameSummary';
+import { TARGET } from '@/theme/metrics';
+import { CardFace } from './CardFace';
+import type { Bounds } from './stripLayout';
+import type { StripSize } from './stripSize';
+import { tapFrame } from './tapFrame';
 import { HOLD_MS } from './useCardDrag';
+import { useCardFacts } from './useCardFacts';
 
-export interface FrameCardProps {
-  projectId: string;
-  timeline: Timeline;
+const MENU_DOTS = `M${TARGET - 11} 9v0.1m0 5v0.1m0 5v0.1`;
+
+interface Props extends Bounds {
   index: number;
-  loop: boolean;
+  size: StripSize;
+  selecting: boolean;
+  selected: boolean;
+  /** A finger carries its copy, and this one shows where that would land. */
+  lifted: boolean;
 }
 
-export function openFrameMenu(projectId: string, frameId: string) {
-  router.navigate({
-    pathname: '/project/[projectId]/frame-options/[frameId]',
-    params: { projectId, frameId },
-  });
-}
-
-export const FrameCard = memo(function FrameCard({
-  projectId,
-  timeline,
-  index,
-  loop,
-}: FrameCardProps) {
+export const FrameCard = memo(function FrameCard(props: Props) {
+  const { index, left, width, size, selecting, selected, lifted } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const { sidewaysPhone } = useWindowShape();
-  const frame = timeline.frames[index];
-  if (!frame) return null;
+  const facts = useCardFacts(index);
+  if (!facts) return null;
 
-  const number = index + 1;
-  const duration = t('amount.seconds', { amount: formatSeconds(frame.durationMs) });
-  const cells = summaryCells(t, summariseFrame(timeline, index), sidewaysPhone ? 2 : 4);
-  const tooFast = findRush(timeline, index, loop) !== null;
+  const { number, frame, lanes, tooFast } = facts;
   const spoken = [
     t('frame.title', { number }),
-    duration,
+    t('amount.seconds', { amount: formatSeconds(frame.durationMs) }),
     frame.note,
-    ...cells.map(({ text }) => text),
+    ...lanes.map(({ motor, from, to }) => from !== to && `${motor.label} ${valueText(motor, to)}`),
     tooFast && t('frame.tooFast'),
+    selected && t('editor.selected'),
   ];
 
   return (
@@ -61,73 +48,35 @@ export const FrameCard = memo(function FrameCard({
       <Touch
         testID="frame-card"
         label={spoken.filter(Boolean).join(', ')}
-        onPress={() =>
-          router.navigate({
-            pathname: '/project/[projectId]/frame/[frameId]',
-            params: { projectId, frameId: frame.id },
-          })
-        }
+        onPress={() => tapFrame(index, () => openFrameSheet(frame.id))}
         // A hold belongs to the strip's drag gesture, and must not end as a tap.
         delayLongPress={HOLD_MS}
-        onLongPress={() => {}}
-        style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}
+        onLongPress={selecting ? undefined : () => {}}
+        style={[styles.card, { left, width }, lifted && styles.lifted]}
       >
-        <Row style={styles.header}>
-          <View style={[styles.number, { backgroundColor: colors.text }]}>
-            <Text size="small" bold tabular color="card">
-              {number}
-            </Text>
-          </View>
-          <Text size="small" tabular>
-            {duration}
-          </Text>
-          {tooFast && <Icon name="warning" color="warningText" size={18} />}
-        </Row>
-        {/* Drawn even when empty, so that the curves of neighbouring cards meet. */}
-        <Text size="small" color="secondary" numberOfLines={1} style={styles.note}>
-          {frame.note || '\u00a0'}
-        </Text>
-        <FrameSummary cells={cells} />
-        <FrameCurves timeline={timeline} index={index} />
-        <Highlight timeline={timeline} index={index} />
+        <CardFace facts={facts} width={width} size={size} />
       </Touch>
-      <Button
-        look="bare"
-        icon="menu"
-        iconOnly
-        label={t('frame.menu', { number })}
-        onPress={() => openFrameMenu(projectId, frame.id)}
-        style={styles.menu}
-      />
+      {!selecting && (
+        <Touch
+          label={t('frame.menu', { number })}
+          onPress={() => tapFrame(index, () => openFrameMenu(frame.id))}
+          delayLongPress={HOLD_MS}
+          onLongPress={() => {}}
+          style={[styles.menu, { left: left + width - TARGET }]}
+        >
+          <Drawing
+            width={TARGET}
+            height={TARGET}
+            shapes={[{ d: MENU_DOTS, stroke: colors.secondary, strokeWidth: 3 }]}
+          />
+        </Touch>
+      )}
     </>
   );
 });
 
-/** Listens to the playhead itself, so that playing renders no card. */
-function Highlight({ timeline, index }: Pick<FrameCardProps, 'timeline' | 'index'>) {
-  const colors = useColors();
-  const active = usePlayhead(
-    'dials',
-    ({ elapsedMs }) => frameIndexAt(timeline, elapsedMs) === index,
-  );
-  if (!active) return null;
-  return (
-    <View
-      testID="active-frame"
-      style={[
-        StyleSheet.absoluteFill,
-        styles.highlight,
-        { backgroundColor: colors.selected, borderColor: colors.selectedBorder },
-      ]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { flex: 1, overflow: 'hidden', borderWidth: 1, borderRadius: radius.md },
-  header: { height: 38, gap: 6, marginLeft: space.sm, marginRight: TARGET - space.sm },
-  number: { minWidth: 24, alignItems: 'center', paddingHorizontal: 4, borderRadius: radius.sm },
-  note: { marginTop: -space.xs, marginHorizontal: space.sm },
-  menu: { position: 'absolute', top: -space.xs, right: 0 },
-  highlight: { borderWidth: 2, borderRadius: radius.md - 1, pointerEvents: 'none' },
+  card: { position: 'absolute', top: 0, bottom: 0 },
+  lifted: { opacity: 0.25 },
+  menu: { position: 'absolute', width: TARGET, height: TARGET },
 });

@@ -1,82 +1,89 @@
-import { memo, useRef } from 'react';
+import { range as count } from 'es-toolkit';
+import { useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { openFrameMenu } from '@/components/routing/editorSheets';
 import { useTouchScrollLock } from '@/components/ui/drag/useTouchScrollLock';
-import { reorderFrame } from '@/store/editor';
-import { boundsOf } from './cardLayout';
-import { FrameCard, openFrameMenu, type FrameCardProps } from './FrameCard';
-import { indicesIn, type CardWindow, type StripProps } from './strip';
+import type { MovingHandle } from '@/components/ui/drawing/moving';
+import { MovingView } from '@/components/ui/drawing/MovingView';
+import { useEditorStore } from '@/store/editor';
+import { moveFrame } from '@/store/edits';
+import { useColors } from '@/theme/colors';
+import { radius } from '@/theme/metrics';
+import { CardFace } from './CardFace';
+import { FrameCard } from './FrameCard';
+import { Highlight } from './Highlight';
+import type { StripProps } from './strip';
+import { boundsOf } from './stripLayout';
 import { roomFor, useCardDrag } from './useCardDrag';
+import { useCardFacts } from './useCardFacts';
+import { useNearCards } from './useNearCards';
 
-const LIFT = 12;
-
-interface Props extends StripProps, CardWindow {
-  projectId: string;
-  loop: boolean;
-}
-
-export function FrameCards({ projectId, timeline, layout, scroller, loop, first, last }: Props) {
+export function FrameCards(strip: StripProps) {
+  const { layout, size, scroller } = strip;
   const row = useRef<View>(null);
-  const idOf = (index: number) => timeline.frames[index]?.id ?? '';
-  const { gesture, drag, shift, ownsTouch } = useCardDrag(layout, scroller, {
-    onDrop: ({ from, to }) => reorderFrame(idOf(from), to),
-    onHold: (index) => openFrameMenu(projectId, idOf(index)),
+  const near = useNearCards(strip);
+  const selecting = useEditorStore((state) => state.selection.selecting);
+  const range = useEditorStore((state) => state.selection.range);
+  const idOf = (index: number) => layout.timeline.storedFrames[index]?.id ?? '';
+  const { gesture, drag, carry, ownsTouch } = useCardDrag(layout, scroller, !selecting, {
+    onDrop: ({ from, to }) => moveFrame(idOf(from), to),
+    onHold: (index) => openFrameMenu(idOf(index)),
   });
   useTouchScrollLock(row, ownsTouch);
 
   // The held card stays however far the strip scrolls: a browser drops a touch whose target goes.
-  const shown = indicesIn({ first, last });
-  if (drag && drag.from < first) shown.unshift(drag.from);
-  if (drag && drag.from > last) shown.push(drag.from);
+  const shown = near ? count(near.first, near.last + 1) : [];
+  if (drag && near && drag.from < near.first) shown.unshift(drag.from);
+  if (drag && near && drag.from > near.last) shown.push(drag.from);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
-      <View ref={row} collapsable={false} style={styles.row}>
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View ref={row} collapsable={false} style={{ height: size.cardHeight }}>
         {shown.map((index) => {
           const { left, width } = boundsOf(layout, index);
           return (
-            <PlacedCard
+            <FrameCard
               key={idOf(index)}
-              projectId={projectId}
-              timeline={timeline}
               index={index}
-              loop={loop}
               left={left + roomFor(drag, layout, index)}
               width={width}
-              shift={drag?.from === index ? shift : null}
+              size={size}
+              selecting={selecting}
+              selected={range !== null && range.first <= index && index <= range.last}
+              lifted={drag?.from === index}
             />
           );
         })}
+        {drag ? (
+          <HeldCard {...strip} index={drag.from} ref={carry} />
+        ) : (
+          <Highlight layout={layout} />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-interface PlaceProps extends FrameCardProps {
-  left: number;
-  width: number;
-  /** Given while the card is held. */
-  shift: SharedValue<number> | null;
+/** The one card that moves is a copy, so that the others need no animated style. */
+function HeldCard({
+  layout,
+  size,
+  index,
+  ref,
+}: StripProps & { index: number; ref: Ref<MovingHandle> }) {
+  const colors = useColors();
+  const facts = useCardFacts(index);
+  const bounds = boundsOf(layout, index);
+  return (
+    <MovingView ref={ref} testID="held-card" motion="slide" style={[styles.held, bounds]}>
+      {facts && <CardFace facts={facts} width={bounds.width} size={size} />}
+      <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.primaryText }]} />
+    </MovingView>
+  );
 }
 
-/** Memoised, so that scrolling renders only the card that comes into reach. */
-const PlacedCard = memo(function PlacedCard({ left, width, shift, ...card }: PlaceProps) {
-  const lift = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift?.get() ?? 0 }, { translateY: shift ? -LIFT : 0 }],
-  }));
-  return (
-    <Animated.View
-      testID={shift ? 'held-card' : undefined}
-      style={[styles.place, { left, width }, shift && styles.held, lift]}
-    >
-      <FrameCard {...card} />
-    </Animated.View>
-  );
-});
-
 const styles = StyleSheet.create({
-  row: { flex: 1 },
-  place: { position: 'absolute', top: 0, bottom: 0, paddingHorizontal: 2 },
-  held: { zIndex: 1, opacity: 0.9 },
+  held: { position: 'absolute', top: 0, bottom: 0, opacity: 0.92, pointerEvents: 'none' },
+  edge: { borderWidth: 3, borderRadius: radius.sm },
 });

@@ -1,93 +1,75 @@
-import { randomUUID } from 'expo-crypto';
-import { startTransition, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AddSlot } from '@/components/ui/buttons/AddSlot';
-import type { Timeline } from '@/lib/motion/timeline';
-import { addFrame } from '@/lib/project/frameEdits';
-import { MAX_FRAMES } from '@/lib/project/model';
-import { edit } from '@/store/editor';
-import { space, TARGET, useWindowShape } from '@/theme/metrics';
-import { cardAt, layOutCards } from './cardLayout';
+import type { RowScroller } from '@/components/motors/rowScroller';
+import { useEditorStore } from '@/store/editor';
+import { useFit } from '@/store/fit';
 import { FrameCards } from './FrameCards';
-import { KeepPlayheadInView, KNOB, PlayheadMarker } from './PlayheadMarker';
-import { Ruler, RULER_HEIGHT } from './Ruler';
-import { createStripScroller, PAGE } from './stripScroller';
-
-/** Cards are drawn at least this far beyond each end of the view. */
-const OVERSCAN = 200;
+import { FitBrackets, NearBrackets } from './GroupBrackets';
+import { PlayheadMarker } from './PlayheadMarker';
+import { Ruler } from './Ruler';
+import { layOutCards, layOutToFit } from './stripLayout';
+import { createStripScroller } from './stripScroller';
+import { ADD_WIDTH, BRACKET_ROW, STRIP_MARGIN, type StripSize } from './stripSize';
+import { useKeepPlayheadInView } from './useKeepPlayheadInView';
+import { WholeTimeline } from './WholeTimeline';
 
 interface Props {
-  projectId: string;
-  timeline: Timeline;
-  loop: boolean;
+  size: StripSize;
+  lanes: RowScroller;
 }
 
-/** The ruler, the cards near the screen and the playhead, scrolling as one. */
-export function FrameStrip({ projectId, timeline, loop }: Props) {
-  const { t } = useTranslation();
-  const { width, panelScale, sidewaysPhone } = useWindowShape();
-  const [page, setPage] = useState(0);
-  const [scroller] = useState(() =>
-    // New cards are drawn in slices, between which the robot and the display get their turn.
-    createStripScroller(width, (reached) => startTransition(() => setPage(reached))),
+/** The ruler, the brackets, the frames and the playhead, scrolling sideways as one. */
+export function FrameStrip({ size, lanes }: Props) {
+  const fit = useFit();
+  const timeline = useEditorStore((state) => state.timeline);
+  const [scroller] = useState(createStripScroller);
+  const { leastCardWidth } = size;
+  const viewWidth = size.viewWidth + (fit ? ADD_WIDTH : 0);
+  const layout = useMemo(
+    () =>
+      fit
+        ? layOutToFit(timeline, viewWidth - 2 * STRIP_MARGIN)
+        : layOutCards(timeline, leastCardWidth),
+    [timeline, fit, viewWidth, leastCardWidth],
   );
+  const strip = { layout, size, scroller };
+  const hasGroups = timeline.groups.length > 0;
+
+  useLayoutEffect(() => scroller.resize(viewWidth, layout.width), [scroller, viewWidth, layout]);
+  useKeepPlayheadInView(strip);
   useEffect(() => scroller.release, [scroller]);
 
-  const room = (sidewaysPhone ? width * 0.6 : width) - 2.5 * TARGET;
-  // By hand: the compiler would lay the cards out again whenever the strip scrolls.
-  const layout = useMemo(
-    () => layOutCards(timeline, panelScale, room),
-    [timeline, panelScale, room],
-  );
-  const first = cardAt(layout, page * PAGE - OVERSCAN);
-  const last = cardAt(layout, (page + 1) * PAGE + width + OVERSCAN);
-  const strip = { timeline, layout, scroller };
-  const empty = timeline.frames.length === 0;
-
-  function appendFrame() {
-    const id = randomUUID();
-    edit((project) => addFrame(project, id), id);
-  }
-
   return (
-    <View style={styles.strip}>
-      {!empty && (
+    <ScrollView
+      testID="frame-strip"
+      ref={(view) => scroller.attach(view)}
+      horizontal
+      alwaysBounceHorizontal={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => scroller.scrolled(nativeEvent.contentOffset.x)}
+      onContentSizeChange={scroller.contentResized}
+    >
+      <View style={{ width: layout.width + 2 * STRIP_MARGIN }}>
+        <Ruler {...strip} />
         <ScrollView
-          testID="frame-strip"
-          ref={(view) => scroller.attach(view)}
-          horizontal
+          ref={(view) => lanes.attach('lanes', view)}
+          nestedScrollEnabled
+          bounces={false}
+          showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => scroller.scrolled(nativeEvent.contentOffset.x)}
-          onLayout={({ nativeEvent }) => scroller.resizeView(nativeEvent.layout.width)}
-          onContentSizeChange={scroller.resizeContent}
-          style={styles.scroll}
+          onScroll={({ nativeEvent }) => lanes.scrolled('lanes', nativeEvent.contentOffset.y)}
+          style={[styles.lanes, hasGroups && styles.underBrackets]}
         >
-          <View style={[styles.content, { width: layout.width }]}>
-            <Ruler {...strip} first={first} last={last} />
-            <FrameCards {...strip} first={first} last={last} projectId={projectId} loop={loop} />
-            <PlayheadMarker {...strip} />
-            <KeepPlayheadInView {...strip} />
-          </View>
+          {fit ? <WholeTimeline {...strip} /> : <FrameCards {...strip} />}
         </ScrollView>
-      )}
-      <AddSlot
-        testID="add-frame"
-        label={t('frame.add')}
-        iconOnly={!empty}
-        disabled={timeline.frames.length >= MAX_FRAMES}
-        onPress={appendFrame}
-        style={empty ? styles.addFirst : styles.add}
-      />
-    </View>
+        {hasGroups && (fit ? <FitBrackets {...strip} /> : <NearBrackets {...strip} />)}
+        <PlayheadMarker layout={layout} />
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, flexDirection: 'row' },
-  // As wide as its cards until they fill the row, so that "+" follows them and then stays in reach.
-  scroll: { flexGrow: 0, flexShrink: 1, marginLeft: -KNOB / 2 },
-  content: { marginHorizontal: KNOB / 2 },
-  add: { marginTop: RULER_HEIGHT, marginLeft: space.xs },
-  addFirst: { flex: 1, marginTop: space.md },
+  lanes: { flex: 1, marginHorizontal: STRIP_MARGIN },
+  underBrackets: { marginTop: BRACKET_ROW },
 });

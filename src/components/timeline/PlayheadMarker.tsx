@@ -1,56 +1,35 @@
-import { useEffect } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { GLIDING } from '@/components/ui/drag/gliding';
-import { useLivePlayhead } from '@/hooks/useLivePlayhead';
-import { frameIndexAt } from '@/lib/motion/timeline';
-import { usePlayhead } from '@/store/playhead';
+import type { MovingHandle } from '@/components/ui/drawing/moving';
+import { MovingView } from '@/components/ui/drawing/MovingView';
+import { useLivePlayhead } from '@/hooks/useAtPlayhead';
 import { useColors } from '@/theme/colors';
-import { boundsOf, xAtTime } from './cardLayout';
-import { RULER_HEIGHT } from './Ruler';
-import type { StripProps } from './strip';
+import { radius, space } from '@/theme/metrics';
+import { xAtTime, type StripLayout } from './stripLayout';
+import { PLAYHEAD_WIDTH, RULER_HEIGHT } from './stripSize';
 
-export const KNOB = 20;
-
-export function PlayheadMarker({ timeline, layout }: StripProps) {
+export function PlayheadMarker({ layout }: { layout: StripLayout }) {
   const colors = useColors();
-  const x = useSharedValue(0);
-  useLivePlayhead('live', ({ elapsedMs }) => x.set(xAtTime(layout, timeline, elapsedMs)));
+  const marker = useRef<MovingHandle>(null);
+  useLivePlayhead('live', (_, { elapsedMs }) => marker.current?.moveTo(xAtTime(layout, elapsedMs)));
 
-  const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
   return (
-    <Animated.View testID="playhead" {...GLIDING} style={[styles.marker, position]}>
-      <View style={[styles.knob, { backgroundColor: colors.primaryText }]} />
+    <MovingView ref={marker} testID="playhead" motion="slide" style={styles.marker}>
+      <View style={[styles.handle, { backgroundColor: colors.primaryText }]} />
       <View style={[styles.line, { backgroundColor: colors.primaryText }]} />
-    </Animated.View>
+    </MovingView>
   );
-}
-
-/** Draws nothing, so that reaching another frame renders nothing else. */
-export function KeepPlayheadInView({ timeline, layout, scroller }: StripProps) {
-  const reducedMotion = useReducedMotion();
-  const index = usePlayhead('dials', ({ elapsedMs }) => frameIndexAt(timeline, elapsedMs));
-  const { left, width } = boundsOf(layout, index);
-  useEffect(() => {
-    scroller.reveal({ left, width: width + KNOB }, !reducedMotion);
-  }, [scroller, left, width, reducedMotion]);
-  return null;
 }
 
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    top: RULER_HEIGHT - KNOB,
+    top: RULER_HEIGHT - PLAYHEAD_WIDTH - space.sm,
     bottom: 0,
-    left: -KNOB / 2,
-    width: KNOB,
+    width: PLAYHEAD_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  knob: { width: KNOB, height: KNOB, borderRadius: KNOB / 2 },
+  handle: { width: PLAYHEAD_WIDTH, height: PLAYHEAD_WIDTH, borderRadius: radius.round },
   line: { flex: 1, width: 2 },
 });

@@ -1,56 +1,59 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
 import type { Finger } from '@/components/ui/drag/drag';
 import { DragArea } from '@/components/ui/drag/DragArea';
-import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
-import { startOf, type Timeline } from '@/lib/motion/timeline';
 import { DURATION_MS } from '@/lib/project/model';
 import { fitToRange } from '@/lib/range';
-import { endMotion } from '@/store/playback';
-import { movePlayhead, restPlayhead, usePlayhead } from '@/store/playhead';
-import { useColors } from '@/theme/colors';
-import { space, TARGET } from '@/theme/metrics';
-import { boundsOf, timeAtX } from './cardLayout';
-import { indicesIn, type CardWindow, type StripProps } from './strip';
-
-export const RULER_HEIGHT = TARGET;
+import { playhead, usePlayhead } from '@/store/playhead';
+import { holdPlayhead, releasePlayhead, scrubTo } from '@/store/scrubbing';
+import type { StripProps } from './strip';
+import { timeAtX, xAtTime } from './stripLayout';
+import { RULER_HEIGHT, STRIP_MARGIN } from './stripSize';
+import { CardTicks, EvenTicks } from './Ticks';
 
 const KEY_STEP_MS = 2 * DURATION_MS.step;
 
-/** Dragging along it moves the playhead and the dials, never the robot. */
-export function Ruler({ timeline, layout, scroller, first, last }: StripProps & CardWindow) {
-  const scrubTo = (x: number) =>
-    movePlayhead({ elapsedMs: timeAtX(layout, timeline, x), looped: false });
+/** Dragging along it moves the playhead. */
+export function Ruler(strip: StripProps) {
+  const { layout, scroller } = strip;
 
-  const begin = (finger: Finger) => {
-    endMotion('timeline');
-    scroller.grab(finger, scrubTo);
-    scrubTo(finger.x);
-  };
+  function scrubAt(x: number) {
+    scrubTo(timeAtX(layout, x, playhead.live.getState().elapsedMs));
+  }
+  function grab(finger: Finger) {
+    const x = finger.x - STRIP_MARGIN;
+    holdPlayhead();
+    scroller.grab({ ...finger, x }, scrubAt);
+    scrubAt(x);
+  }
+  function release() {
+    releasePlayhead();
+    scroller.release();
+  }
 
   return (
-    <DragArea name="scrub" onGrab={begin} onMove={scroller.move} onRelease={scroller.release}>
-      <SpokenPlayhead timeline={timeline}>
-        {indicesIn({ first, last }).map((index) => (
-          <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, index)} />
-        ))}
+    <DragArea name="scrub" onGrab={grab} onMove={scroller.move} onRelease={release}>
+      <SpokenPlayhead {...strip}>
+        {layout.fit ? <EvenTicks {...strip} /> : <CardTicks {...strip} />}
       </SpokenPlayhead>
     </DragArea>
   );
 }
 
 /** The playhead for those who do not drag. It renders alone when the time changes. */
-function SpokenPlayhead({ timeline, children }: { timeline: Timeline; children: ReactNode }) {
+function SpokenPlayhead({ layout, scroller, children }: StripProps & { children: ReactNode }) {
   const { t } = useTranslation();
   const now = usePlayhead('resting', ({ elapsedMs }) => Math.round(elapsedMs));
-  const range = { min: 0, max: timeline.totalMs, step: DURATION_MS.step };
+  const range = { min: 0, max: layout.timeline.totalMs, step: DURATION_MS.step };
 
   function step(direction: 1 | -1) {
-    endMotion('timeline');
-    restPlayhead(fitToRange(now + direction * KEY_STEP_MS, range));
+    const timeMs = fitToRange(playhead.live.getState().elapsedMs + direction * KEY_STEP_MS, range);
+    scrubTo(timeMs);
+    releasePlayhead();
+    scroller.reveal({ left: xAtTime(layout, timeMs), width: 0 }, false);
   }
 
   return (
@@ -70,26 +73,6 @@ function SpokenPlayhead({ timeline, children }: { timeline: Timeline; children: 
   );
 }
 
-const Tick = memo(function Tick({ left, ms }: { left: number; ms: number }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <View style={[styles.tick, { left, borderColor: colors.outline }]}>
-      <Text size="small" color="secondary" tabular>
-        {t('amount.seconds', { amount: ms / 1000 })}
-      </Text>
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
-  ruler: { height: RULER_HEIGHT, cursor: 'pointer' },
-  tick: {
-    position: 'absolute',
-    top: space.sm,
-    bottom: space.xs,
-    paddingLeft: space.xs,
-    borderLeftWidth: 1,
-    pointerEvents: 'none',
-  },
+  ruler: { height: RULER_HEIGHT, marginHorizontal: STRIP_MARGIN, cursor: 'pointer' },
 });

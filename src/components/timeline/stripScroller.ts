@@ -1,95 +1,103 @@
 import type { ScrollView } from 'react-native';
 import type { Finger } from '@/components/ui/drag/drag';
 import { clamp } from '@/lib/range';
+import type { Bounds } from './stripLayout';
+import { STRIP_MARGIN } from './stripSize';
 
-/** A finger this near an end of the strip scrolls it, faster the nearer it is. */
-const EDGE = 56;
-const EDGE_POINTS_PER_MS = 1;
+/**
+ * A dragging finger scrolls the strip only once it has left it, so it can rest on anything in view.
+ * It reaches full speed this far out, and that speed is in views, to be as easy to stop on a phone.
+ */
+const FULL_PUSH = 48;
+const VIEWS_PER_SECOND = 0.9;
 /** How much of its neighbour shows beside a card that is brought into view. */
 const PEEK = 48;
-
-/** Scrolling is reported in steps of this width, so that most of it renders nothing. */
-export const PAGE = 400;
 
 export type StripScroller = ReturnType<typeof createStripScroller>;
 
 /** Scrolls the strip for the playhead and for a dragging finger, without rendering anything. */
-export function createStripScroller(initialWidth: number, onPage: (page: number) => void) {
-  let view: ScrollView | null = null;
-  let viewWidth = initialWidth;
+export function createStripScroller() {
+  const listeners = new Set<(offset: number, jumped: boolean) => void>();
+  let view: Pick<ScrollView, 'scrollTo'> | null = null;
+  let viewWidth = 0;
   let contentWidth = 0;
   let offset = 0;
-  let wanted: { left: number; width: number; glide: boolean } | null = null;
+  /** Where the view was sent, until it reports a move. It cannot go there before its content grows. */
+  let sentTo: { x: number; animated: boolean } | null = null;
   let drag: { viewX: number; absoluteX: number; onMove: (x: number) => void } | null = null;
   let displayFrame = 0;
 
-  function arriveAt(x: number) {
-    const page = Math.floor(x / PAGE);
-    if (page !== Math.floor(offset / PAGE)) onPage(page);
+  function arriveAt(x: number, jumped = false) {
     offset = x;
+    listeners.forEach((listener) => listener(x, jumped));
   }
 
-  function scrollTo(x: number, animated: boolean) {
-    const target = clamp(x, 0, Math.max(0, contentWidth - viewWidth));
-    if (Math.abs(target - offset) < 1) return;
-    view?.scrollTo({ x: target, animated });
-    if (!animated) arriveAt(target);
+  function scrollTo(wantedX: number, animated: boolean) {
+    const x = clamp(wantedX, 0, Math.max(0, contentWidth - viewWidth));
+    if (x === offset) return;
+    view?.scrollTo((sentTo = { x, animated }));
+    if (!animated) arriveAt(x, !drag);
   }
 
-  function showWanted() {
-    if (!wanted || drag) return;
-    const peek = clamp((viewWidth - wanted.width) / 2, 0, PEEK);
-    const x = clamp(offset, wanted.left + wanted.width + peek - viewWidth, wanted.left - peek);
-    scrollTo(x, wanted.glide && Math.abs(x - offset) < viewWidth);
+  function reportFinger() {
+    drag?.onMove(offset + clamp(drag.viewX, 0, viewWidth) - STRIP_MARGIN);
   }
 
-  function scrollAtEdges(before: number) {
+  function scrollPastEnds(before: number) {
     displayFrame = requestAnimationFrame(() => {
       if (!drag) return;
       const now = performance.now();
-      const push = Math.max(0, drag.viewX - (viewWidth - EDGE)) - Math.max(0, EDGE - drag.viewX);
+      const push = clamp((drag.viewX - clamp(drag.viewX, 0, viewWidth)) / FULL_PUSH, -1, 1);
       if (push !== 0) {
-        scrollTo(offset + clamp(push / EDGE, -2, 2) * EDGE_POINTS_PER_MS * (now - before), false);
-        drag.onMove(offset + drag.viewX);
+        scrollTo(offset + (push * VIEWS_PER_SECOND * viewWidth * (now - before)) / 1000, false);
+        reportFinger();
       }
-      scrollAtEdges(now);
+      scrollPastEnds(now);
     });
   }
 
   return {
-    attach(scrollView: ScrollView | null) {
+    attach(scrollView: typeof view) {
       view = scrollView;
     },
-    resizeView(width: number) {
-      // A banner changes only the height, and must not undo the student's scrolling.
-      if (width === viewWidth) return;
-      viewWidth = width;
-      showWanted();
+    resize(newViewWidth: number, layoutWidth: number) {
+      viewWidth = newViewWidth;
+      contentWidth = layoutWidth + 2 * STRIP_MARGIN;
+      scrollTo(offset, false);
     },
-    resizeContent(width: number) {
-      contentWidth = width;
-      showWanted();
+    contentResized() {
+      if (sentTo) view?.scrollTo(sentTo);
     },
     scrolled(x: number) {
+      sentTo = null;
       // During a drag the view only echoes, late, what it was told.
       if (!drag) arriveAt(x);
     },
-    reveal(bounds: { left: number; width: number }, glide: boolean) {
-      wanted = { ...bounds, glide };
-      showWanted();
+    /** Calls `listener` now and whenever the strip moves. Returns how to stop. */
+    watch(listener: (offset: number, jumped: boolean) => void) {
+      listeners.add(listener);
+      listener(offset, true);
+      return () => void listeners.delete(listener);
+    },
+    reveal({ left, width }: Bounds, glide: boolean) {
+      if (drag) return;
+      const peek = clamp((viewWidth - width) / 2, 0, PEEK);
+      const start = left + STRIP_MARGIN;
+      const x = clamp(offset, start + width + peek - viewWidth, start - peek);
+      scrollTo(x, glide && Math.abs(x - offset) < viewWidth);
     },
 
     /** Reports a finger's place along the strip until `release`, as it moves or the strip does. */
     grab({ x, absoluteX }: Finger, onMove: (x: number) => void) {
-      drag = { viewX: x - offset, absoluteX, onMove };
+      drag = { viewX: x + STRIP_MARGIN - offset, absoluteX, onMove };
       displayFrame = 0;
     },
     move({ absoluteX }: Finger) {
       if (!drag) return;
       drag.viewX += absoluteX - drag.absoluteX;
       drag.absoluteX = absoluteX;
-      drag.onMove(offset + drag.viewX);
-      if (!displayFrame) scrollAtEdges(performance.now());
+      reportFinger();
+      if (!displayFrame) scrollPastEnds(performance.now());
     },
     release() {
       drag = null;

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { fingerDown, fingerUp } from '@/components/ui/buttons/finger';
 import type { Finger } from '@/components/ui/drag/drag';
-import { boundsOf, cardAt, type CardLayout } from './cardLayout';
+import type { MovingHandle } from '@/components/ui/drawing/moving';
+import { boundsOf, dropIndex, spanAt, type StripLayout } from './stripLayout';
 import type { StripScroller } from './stripScroller';
 
 export const HOLD_MS = 350;
@@ -20,13 +21,18 @@ interface Outcomes {
 }
 
 /** Hold and move drags a card, hold and release opens its menu, and a swipe only scrolls. */
-export function useCardDrag(layout: CardLayout, scroller: StripScroller, outcomes: Outcomes) {
+export function useCardDrag(
+  layout: StripLayout,
+  scroller: StripScroller,
+  enabled: boolean,
+  outcomes: Outcomes,
+) {
   const [drag, setDrag] = useState<CardDrag | null>(null);
-  const shift = useSharedValue(0);
-  const [hand] = useState(() => createHand(scroller, shift, setDrag));
+  const [hand] = useState(() => createHand(scroller, setDrag));
 
   const gesture = Gesture.Pan()
     .withTestId('card-drag')
+    .enabled(enabled)
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
     .onBegin(() => hand.touch())
@@ -34,23 +40,20 @@ export function useCardDrag(layout: CardLayout, scroller: StripScroller, outcome
     .onUpdate((finger) => hand.move(finger))
     .onEnd((_finger, completed) => hand.putDown(completed ? outcomes : null));
 
-  return { gesture, drag, shift, ownsTouch: hand.ownsTouch };
+  return { gesture, drag, carry: hand.carry, ownsTouch: hand.ownsTouch };
 }
 
 /** How far card `index` stands aside to make room for the one being dragged. */
-export function roomFor(drag: CardDrag | null, layout: CardLayout, index: number): number {
+export function roomFor(drag: CardDrag | null, layout: StripLayout, index: number): number {
   if (!drag) return 0;
   const { width } = boundsOf(layout, drag.from);
   if (drag.from < index && index <= drag.to) return -width;
   return drag.to <= index && index < drag.from ? width : 0;
 }
 
-function createHand(
-  scroller: StripScroller,
-  shift: SharedValue<number>,
-  show: (drag: CardDrag | null) => void,
-) {
+function createHand(scroller: StripScroller, show: (drag: CardDrag | null) => void) {
   let held: CardDrag | null = null;
+  let card: MovingHandle | null = null;
   let startX = 0;
   let moved = false;
   let ownsTouch = false;
@@ -58,19 +61,22 @@ function createHand(
   return {
     /** From the moment that a card lifts until the next touch, so its release is covered too. */
     ownsTouch: () => ownsTouch,
+    carry(view: MovingHandle | null) {
+      card = view;
+    },
     touch() {
       ownsTouch = false;
     },
-    pickUp(finger: Finger, layout: CardLayout) {
-      const from = cardAt(layout, finger.x);
+    pickUp(finger: Finger, layout: StripLayout) {
+      const from = spanAt(layout, finger.x);
       startX = finger.absoluteX;
+      fingerDown();
       moved = false;
       ownsTouch = true;
-      shift.set(0);
       show((held = { from, to: from }));
       scroller.grab(finger, (x) => {
-        shift.set(x - finger.x);
-        const to = cardAt(layout, x);
+        card?.moveTo(x - finger.x);
+        const to = dropIndex(layout, from, x - finger.x);
         if (to !== held?.to) show((held = { from, to }));
       });
     },
@@ -79,6 +85,7 @@ function createHand(
       if (moved) scroller.move(finger);
     },
     putDown(outcomes: Outcomes | null) {
+      fingerUp('card');
       scroller.release();
       show(null);
       if (held && moved) outcomes?.onDrop(held);

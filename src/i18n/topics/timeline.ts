@@ -17,8 +17,6 @@ export const timeline = inEveryLanguage({
       wholeTimeline: 'The whole timeline',
       knob: '{{label}} knob',
       moreBelow: '{{amount}} more',
-      unnamedGroup: 'Repeat',
-      pass: '{{pass}} of {{times}}',
       posed: '{{label}} is now {{value}} in frame {{number}}.',
       alsoChangeFrame: 'Also change frame {{first}}',
       alsoChangeFrames: 'Also change frames {{first}} to {{last}}',
@@ -39,14 +37,6 @@ export const timeline = inEveryLanguage({
       pickLast: 'Now tap the last frame that you want.',
       pickTool: 'Choose what to do with these frames.',
     },
-    cannotSmooth: {
-      nothingTurns: 'No servo turns in this frame. Change an angle first.',
-      tooShort: 'Make this frame at least {{seconds}} s long first.',
-      noRoom: 'Smoothing adds frames, and the timeline is full. Delete some first.',
-      loopJumps:
-        'With Loop on, this would start with a jump. End the last frame at the home angles first.',
-      tooFast: 'The middle would be too fast for a servo. Make this frame longer first.',
-    },
   },
   zhHant: {
     editor: {
@@ -63,9 +53,7 @@ export const timeline = inEveryLanguage({
       fit: '全覽',
       wholeTimeline: '整條時間軸',
       knob: '{{label}}的旋鈕',
-      moreBelow: '還有 {{amount}} 個',
-      unnamedGroup: '重複',
-      pass: '第 {{pass}} / {{times}} 次',
+      moreBelow: '還有{{amount}}個',
       posed: '「{{label}}」在影格 {{number}} 改成了 {{value}}。',
       alsoChangeFrame: '影格 {{first}} 也一起改',
       alsoChangeFrames: '影格 {{first}} 至 {{last}} 也一起改',
@@ -85,13 +73,6 @@ export const timeline = inEveryLanguage({
       pickLast: '再點一下要選的最後一個影格。',
       pickTool: '想怎樣處理這些影格？選一個工具吧。',
     },
-    cannotSmooth: {
-      nothingTurns: '這個影格沒有伺服馬達在轉，請先改一個角度。',
-      tooShort: '請先把這個影格加長到至少 {{seconds}} 秒。',
-      noRoom: '這樣會多出幾個影格，但時間軸已經滿了。請先刪除一些。',
-      loopJumps: '循環播放時，一開始會猛轉一下。請先讓最後一個影格回到起始角度。',
-      tooFast: '中段會快到伺服馬達跟不上，請先把這個影格加長。',
-    },
   },
   zhHans: {
     editor: {
@@ -108,9 +89,7 @@ export const timeline = inEveryLanguage({
       fit: '全览',
       wholeTimeline: '整条时间轴',
       knob: '{{label}}的旋钮',
-      moreBelow: '还有 {{amount}} 个',
-      unnamedGroup: '重复',
-      pass: '第 {{pass}} / {{times}} 次',
+      moreBelow: '还有{{amount}}个',
       posed: '“{{label}}”在第 {{number}} 帧改成了 {{value}}。',
       alsoChangeFrame: '第 {{first}} 帧也一起改',
       alsoChangeFrames: '第 {{first}} 到 {{last}} 帧也一起改',
@@ -129,13 +108,6 @@ export const timeline = inEveryLanguage({
       pickFirst: '点一下要选的第一帧。',
       pickLast: '再点一下要选的最后一帧。',
       pickTool: '想怎么处理这些帧？选一个工具吧。',
-    },
-    cannotSmooth: {
-      nothingTurns: '这一帧里没有舵机转动，请先调一个角度。',
-      tooShort: '请先把这一帧的时长调到 {{seconds}} 秒以上。',
-      noRoom: '平滑会增加几帧，可是时间轴已经满了。请先删掉一些。',
-      loopJumps: '循环播放时，开头会突然跳一下。请先让最后一帧回到初始角度。',
-      tooFast: '中间一段会太快，舵机跟不上。请先加长这一帧。',
     },
   },
 });

@@ -128,7 +128,7 @@ test('Smooth says why it cannot help a frame in which nothing turns', async () =
   await openProject(threeFrames());
   await openFrameMenu(1);
   expect(control(en.frame.smooth)).toBeDisabled();
-  sees(en.cannotSmooth.nothingTurns);
+  sees(en.smoothRefusal.nothingTurns);
 });
 
 test('a frame that is too fast is marked, and one tap makes it long enough', async () => {
@@ -149,7 +149,7 @@ test('at 12 motors and 200 frames each control stays, with its reason', async ()
   await press('add-frame');
   expect(control('add-frame')).toBeDisabled();
   sees(framesFull);
-  await openFrameMenu(1);
+  await openFrameMenu(200);
   expect(control(en.common.duplicate)).toBeDisabled();
   sees(framesFull);
 });

@@ -1,0 +1,116 @@
+import { round } from 'es-toolkit';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { adjustableProps } from '@/components/ui/drag/adjustable';
+import type { Finger } from '@/components/ui/drag/drag';
+import { DragArea } from '@/components/ui/drag/DragArea';
+import { Drawing } from '@/components/ui/drawing/Drawing';
+import type { MovingHandle } from '@/components/ui/drawing/moving';
+import { MovingView } from '@/components/ui/drawing/MovingView';
+import { circle } from '@/components/ui/drawing/shape';
+import { useLivePlayhead } from '@/hooks/useAtPlayhead';
+import { rangeOf, SPEED, type Motor } from '@/lib/project/model';
+import { commitPose, previewPose } from '@/store/posing';
+import { shownValue } from '@/store/shownValues';
+import { PORT_COLORS, useColors } from '@/theme/colors';
+import { TARGET } from '@/theme/metrics';
+import { gripKnob, type KnobGrip } from './knobGrip';
+import type { KnobTrack } from './knobTrack';
+import { valueText } from './valueText';
+
+const KEY_STEP = 5;
+const MIDDLE = TARGET / 2;
+
+interface Props {
+  motor: Motor;
+  track: KnobTrack;
+  /** Where it last stood still, for those who do not drag. */
+  value: number;
+  onTap: () => void;
+}
+
+/** Moves with the playhead until a finger takes it, and then poses the frame under the playhead. */
+export function Knob({ motor, track, value, onTap }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const view = useRef<MovingHandle>(null);
+  const grip = useRef<KnobGrip | null>(null);
+  const atPlayhead = useRef(value);
+  const isServo = motor.type === 'servo';
+  const { centre, radius, knobRadius } = track;
+
+  function show(shown: number) {
+    view.current?.moveTo(round(isServo ? shown : (shown * radius) / SPEED.max, 1));
+  }
+  useLivePlayhead('dials', (state, at) => {
+    atPlayhead.current = shownValue(state, at, motor);
+    if (!grip.current) show(atPlayhead.current);
+  });
+
+  function grab(finger: Finger) {
+    grip.current = gripKnob(motor, track, atPlayhead.current, finger);
+  }
+  function move(finger: Finger) {
+    if (grip.current) show(grip.current.move(finger));
+  }
+  function release(completed: boolean) {
+    if (grip.current?.lift() === 'tapped' && completed) onTap();
+    grip.current = null;
+    show(atPlayhead.current);
+  }
+  function step(direction: 1 | -1) {
+    previewPose(motor, value + direction * KEY_STEP);
+    commitPose();
+  }
+
+  // A servo's knob is the left end of a bar that turns about its middle.
+  const reach = isServo ? radius : 0;
+  const width = TARGET + 2 * reach;
+  const color = PORT_COLORS[motor.port];
+  const horn = [
+    { d: `M${MIDDLE} ${MIDDLE}h${reach}`, stroke: color, strokeWidth: knobRadius / 2 },
+    {
+      d: circle(width / 2, MIDDLE, knobRadius / 2),
+      fill: colors.card,
+      stroke: colors.metal,
+      strokeWidth: 4,
+    },
+  ];
+  const knob = {
+    d: circle(MIDDLE, MIDDLE, knobRadius - 1),
+    fill: colors.onFill,
+    stroke: color,
+    strokeWidth: 3,
+  };
+  const label = t('editor.knob', { label: motor.label });
+
+  return (
+    <MovingView
+      ref={view}
+      testID="dial"
+      motion={isServo ? 'turn' : 'slide'}
+      style={[styles.bar, { left: centre.x - width / 2, top: centre.y - MIDDLE, width }]}
+    >
+      <Drawing width={width} height={TARGET} shapes={isServo ? [...horn, knob] : [knob]} />
+      <DragArea name={label} onGrab={grab} onMove={move} onRelease={release}>
+        <View
+          testID="motor-knob"
+          {...adjustableProps({
+            label,
+            ...rangeOf(motor),
+            now: value,
+            text: valueText(motor, value),
+            onStep: step,
+          })}
+          style={styles.handle}
+        />
+      </DragArea>
+    </MovingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', flexDirection: 'row', pointerEvents: 'box-none' },
+  handle: { width: TARGET, height: TARGET, borderRadius: MIDDLE, cursor: 'pointer' },
+});

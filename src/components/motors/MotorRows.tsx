@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/ui/text/Icon';
+import { Text } from '@/components/ui/text/Text';
+import { clamp } from '@/lib/range';
+import { useEditorStore } from '@/store/editor';
+import { posedFrame } from '@/store/posing';
+import { useColors } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import type { RowScroller } from './rowScroller';
+
+/** A row that comes into view stays clear of the note that more lies below. */
+const NOTE_HEIGHT = 24;
+
+interface Props {
+  scroller: RowScroller;
+  /** Where the first row starts, how high each is, and how many motors it holds. */
+  rows: { top: number; height: number; gap: number; columns: number };
+  /** A tile stays where it is after its own knob is let go, since the finger may come back to it. */
+  hasKnobs?: boolean;
+  style: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Scrolls tiles or lanes. It counts the motors below, and shows the one that an edit was about. */
+export function MotorRows({ scroller, rows, hasKnobs, style, contentStyle, children }: Props) {
+  const view = useRef({ y: 0, height: Infinity });
+  const wantedId = useRef<string | null>(null);
+  const [below, setBelow] = useState(0);
+  const pitch = rows.height + rows.gap;
+
+  function measure(change: { y?: number; height?: number }) {
+    const { y, height } = Object.assign(view.current, change);
+    const wholeRows = Math.floor((y + height + 1 - rows.top + rows.gap) / pitch);
+    const { motors } = useEditorStore.getState().project;
+    setBelow(Math.max(0, motors.length - wholeRows * rows.columns));
+  }
+
+  function showWanted() {
+    const { motors } = useEditorStore.getState().project;
+    const index = motors.findIndex(({ id }) => id === wantedId.current);
+    const { y, height } = view.current;
+    if (index < 0) return measure({});
+    const top = rows.top + Math.floor(index / rows.columns) * pitch;
+    scroller.scrollTo(clamp(y, top + rows.height + NOTE_HEIGHT - height, top));
+    measure({});
+  }
+
+  const show = useEffectEvent((motorId: string | null, posed: boolean) => {
+    wantedId.current = posed && hasKnobs ? null : motorId;
+    showWanted();
+  });
+  useEffect(
+    () =>
+      useEditorStore.subscribe(({ selection }, before) => {
+        if (selection !== before.selection) show(selection.motorId, Boolean(posedFrame(before)));
+      }),
+    [],
+  );
+
+  return (
+    <View style={style}>
+      <ScrollView
+        ref={(scrollView) => scroller.attach('motors', scrollView)}
+        nestedScrollEnabled
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+        tabIndex={hasKnobs ? undefined : 0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scroller.scrolled('motors', contentOffset.y);
+          measure({ y: contentOffset.y });
+        }}
+        onLayout={({ nativeEvent }) => measure({ height: nativeEvent.layout.height })}
+        onContentSizeChange={showWanted}
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </ScrollView>
+      {below > 0 && <MoreBelow amount={below} />}
+    </View>
+  );
+}
+
+function MoreBelow({ amount }: { amount: number }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View testID="more-below" style={[styles.more, { backgroundColor: colors.metal }]}>
+      <Icon name="down" color="card" size={14} />
+      <Text size="small" bold color="card" numberOfLines={1}>
+        {t('editor.moreBelow', { amount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 2,
+    paddingRight: space.xs,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,34 @@
+import { useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useLivePlayhead } from '@/hooks/useAtPlayhead';
+import type { StripProps } from './strip';
+import { boundsOf, spanAtTime, xAtTime, type Bounds, type StripLayout } from './stripLayout';
+
+/** Follows play, and goes to the frame that an edit or Undo was about. */
+export function useKeepPlayheadInView({ layout, size, scroller }: StripProps) {
+  const reducedMotion = useReducedMotion();
+  const shown = useRef<{ layout: StripLayout; reason: unknown } | null>(null);
+
+  useLivePlayhead('dials', ({ timeline, selection }, at) => {
+    // An edit is heard of before the strip is laid out for it. A scrubbing finger is in view anyway.
+    if (timeline !== layout.timeline || at.movedBy === 'scrub') return;
+    const part = partAround(layout, at.elapsedMs, 0.6 * size.viewWidth);
+    const before = shown.current;
+    const reason = at.movedBy === 'play' ? part.left : at;
+    if (before?.layout === layout && before.reason === reason) return;
+    shown.current = { layout, reason };
+
+    const sameView = before?.layout.fit === layout.fit;
+    // A range's tools leave the strip at the range, wherever the playhead is.
+    if (sameView && selection.range && !selection.frameId && !at.movedBy) return;
+    scroller.reveal(part, sameView && !reducedMotion);
+  });
+}
+
+/** The card under the playhead or, of one too long to be seen whole, the part that it is in. */
+function partAround(layout: StripLayout, timeMs: number, mostWidth: number): Bounds {
+  const card = boundsOf(layout, spanAtTime(layout, timeMs));
+  const width = card.width / Math.ceil(card.width / mostWidth);
+  const partsBefore = Math.max(0, Math.ceil((xAtTime(layout, timeMs) - card.left) / width) - 1);
+  return { left: card.left + partsBefore * width, width };
+}

@@ -1,0 +1,36 @@
+/** One SVG path, in points. With no `fill` it is a line. */
+export interface Shape {
+  d: string;
+  fill?: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeOpacity?: number;
+  strokeWidth?: number;
+}
+
+export interface DrawingProps {
+  width: number;
+  height: number;
+  shapes: readonly Shape[];
+}
+
+export const SVG_PROPS = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+  style: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+} as const;
+
+export function circle(x: number, y: number, radius: number): string {
+  const half = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
+}
+
+export function roundedBox(x: number, y: number, width: number, height: number, radius: number) {
+  const r = Math.min(radius, width / 2, height / 2);
+  const corner = (dx: number, dy: number) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
+  return (
+    `M${x + r} ${y}H${x + width - r}${corner(1, 1)}V${y + height - r}${corner(-1, 1)}` +
+    `H${x + r}${corner(-1, -1)}V${y + r}${corner(1, -1)}`
+  );
+}

@@ -1,0 +1,2 @@
+/** Only a browser has Shift-click: see the .web twin. */
+export const isShiftClick = () => false;
