@@ -33,7 +33,9 @@ test('a new frame that changes three motors costs four touches', async ({ page }
   await dragKnob(page, 2, -200, 200);
   await dragKnob(page, 3, 200);
 
-  await expect(cards(page).last()).toHaveAccessibleName('Frame 2, 1.00 s, S1 180°, S3 0°, M1 100%');
+  await expect(cards(page).last()).toHaveAccessibleName(
+    'Frame 2, 1.00 s, 180° (S1), 0° (S3), 100% (M1)',
+  );
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(touches()).toBe(4);
 });

@@ -36,11 +36,11 @@ test('a student builds a waving arm, smooths it, undoes that and plays it', asyn
     await slideToEnd(page, side);
     await closeSheetWith(page, 'Save');
   }
-  await expect(cards(page)).toContainText(['180°', /\b0°/]);
+  await expect(cards(page)).toContainText(['180°', /\D0°/]);
 
   await (await holdCard(page, cards(page).first())).up();
   await closeSheetWith(page, 'Smooth');
-  await expect(cards(page)).toContainText(['99°', '122°', '148°', '171°', '180°', /\b0°/]);
+  await expect(cards(page)).toContainText(['99°', '122°', '148°', '171°', '180°', /\D0°/]);
   await page.getByTestId('undo').tap();
   await expect(cards(page)).toHaveCount(2);
 

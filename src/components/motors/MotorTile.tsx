@@ -30,13 +30,16 @@ export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
   const value = useAtPlayhead('resting', (state, at) => Math.round(shownValue(state, at, motor)));
   const track = knobTrack(size);
   const type = t(`motor.${motor.type}`);
+  const shown = valueText(motor, value);
+  // In the order of what is shown, so that voice control finds the tile by that.
+  const spoken = size.compact ? [shown, motor.label, type] : [type, motor.label, shown];
   const open = () => openMotorSheet(motor.id);
 
   return (
     <View>
       <Touch
         testID="motor-tile"
-        label={`${motor.port}, ${type}, ${motor.label}, ${valueText(motor, value)}`}
+        label={[motor.port, ...spoken].join(', ')}
         onPress={open}
         style={[styles.tile, { width: size.width, height: size.height }]}
       >

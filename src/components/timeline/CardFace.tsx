@@ -4,6 +4,7 @@ import { valueText } from '@/components/motors/valueText';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { roundedBox, type Shape } from '@/components/ui/drawing/shape';
 import { Text } from '@/components/ui/text/Text';
+import { formatSeconds } from '@/i18n/format';
 import { useColors, type Colors } from '@/theme/colors';
 import { radius, space, textSizes } from '@/theme/metrics';
 import { laneShape } from './laneShapes';
@@ -13,8 +14,7 @@ import type { CardFacts } from './useCardFacts';
 /** Wide enough for "180°" and "-100%". */
 const PILL = { servo: 40, dc: 50, height: 20 };
 const WARNING_WIDTH = 20;
-/** Or frame 1 of 1 s would read as 11 s. */
-const WIDE_SPACE = '\u00a0'.repeat(3);
+const WIDE_SPACE = '\u00a0\u00a0';
 
 interface Props {
   facts: CardFacts;
@@ -68,7 +68,7 @@ export function CardFace({ facts: { number, frame, lanes, tooFast }, width, size
           {number}
         </Text>
         {(size.narrow ? '\n' : WIDE_SPACE) +
-          t('amount.seconds', { amount: frame.durationMs / 1000 })}
+          t('amount.seconds', { amount: formatSeconds(frame.durationMs) })}
       </Text>
       {frame.note !== '' && (
         <Text size="small" numberOfLines={1} style={[styles.note, tooFast && styles.afterWarning]}>

@@ -34,11 +34,14 @@ export const FrameCard = memo(function FrameCard(props: Props) {
   if (!facts) return null;
 
   const { number, frame, lanes, tooFast } = facts;
+  // In the order of what is shown, so that voice control finds the card by that.
   const spoken = [
     t('frame.title', { number }),
     t('amount.seconds', { amount: formatSeconds(frame.durationMs) }),
     frame.note,
-    ...lanes.map(({ motor, from, to }) => from !== to && `${motor.label} ${valueText(motor, to)}`),
+    ...lanes.map(
+      ({ motor, from, to }) => from !== to && `${valueText(motor, to)} (${motor.label})`,
+    ),
     tooFast && t('frame.tooFast'),
     selected && t('editor.selected'),
   ];

@@ -1,7 +1,7 @@
 import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { groupCount, groupLabel, groupName } from '@/components/ranges/groupText';
+import { groupCount, groupName, rangeTitle } from '@/components/ranges/groupText';
 import { openGroupSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
 import { Drawing } from '@/components/ui/drawing/Drawing';
@@ -74,6 +74,8 @@ const Bracket = memo(function Bracket({ group, left, width, scroller }: Props) {
     return movedBy === 'play' && group.first <= now.index && now.index <= group.last ? now.pass : 0;
   });
 
+  const [name, count] = [groupName(t, group), groupCount(t, group, pass)];
+
   // The words of a long bracket slide along it, to stay in view.
   useLayoutEffect(
     () =>
@@ -86,17 +88,17 @@ const Bracket = memo(function Bracket({ group, left, width, scroller }: Props) {
   return (
     <Touch
       testID="group-bracket"
-      label={groupLabel(t, group)}
+      label={`${name} ${count}, ${rangeTitle(t, group)}`}
       onPress={() => openGroupSheet(group.id)}
       style={[styles.bracket, { left, width }]}
     >
       <View style={[styles.bar, { backgroundColor: colors.text }]}>
         <MovingView ref={words} motion="slide" style={[styles.words, { width: wordsWidth }]}>
           <Text size="small" bold color="card" numberOfLines={1} style={styles.name}>
-            {groupName(t, group)}
+            {name}
           </Text>
           <Text size="small" bold tabular color="card" style={styles.count}>
-            {` ${groupCount(t, group, pass)}`}
+            {` ${count}`}
           </Text>
         </MovingView>
       </View>

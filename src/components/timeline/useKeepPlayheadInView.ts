@@ -9,7 +9,7 @@ export function useKeepPlayheadInView({ layout, size, scroller }: StripProps) {
   const reducedMotion = useReducedMotion();
   const shown = useRef<{ layout: StripLayout; reason: unknown } | null>(null);
 
-  useLivePlayhead('dials', ({ timeline, selection }, at) => {
+  useLivePlayhead('dials', ({ timeline }, at) => {
     // An edit is heard of before the strip is laid out for it. A scrubbing finger is in view anyway.
     if (timeline !== layout.timeline || at.movedBy === 'scrub') return;
     const part = partAround(layout, at.elapsedMs, 0.6 * size.viewWidth);
@@ -17,11 +17,7 @@ export function useKeepPlayheadInView({ layout, size, scroller }: StripProps) {
     const reason = at.movedBy === 'play' ? part.left : at;
     if (before?.layout === layout && before.reason === reason) return;
     shown.current = { layout, reason };
-
-    const sameView = before?.layout.fit === layout.fit;
-    // A range's tools leave the strip at the range, wherever the playhead is.
-    if (sameView && selection.range && !selection.frameId && !at.movedBy) return;
-    scroller.reveal(part, sameView && !reducedMotion);
+    scroller.reveal(part, before?.layout.fit === layout.fit && !reducedMotion);
   });
 }
 
