@@ -20,6 +20,19 @@ export const connection = createConnection({
   onError: (error) => crashReporter.report(error),
 });
 
+export const usePracticeStore = create(() => ({ silent: false }));
+
+export function silencePracticeRobot(silent: boolean) {
+  practiceRobot.setSilent(silent);
+  usePracticeStore.setState({ silent });
+}
+
+/** It must simply work, whatever fault was last tried on it. */
+export function startPractising() {
+  silencePracticeRobot(false);
+  void connection.connectPractice();
+}
+
 export function useConnected(): boolean {
   return useConnectionStore((state) => state.status === 'connected');
 }

@@ -3,6 +3,9 @@ import { createPretendBoard } from './pretendBoard';
 
 const PACKET_BYTES = 20;
 
+/** What a healthy robot reads as the app connects: the last two try two lines in one write. */
+export const CONNECTING_LINES = ['HELLO', 'STOP', 'HELLO', 'HELLO'];
+
 export type Step = 'connect' | 'discover' | 'subscribe' | 'write' | 'disconnect';
 
 /** The pretend board behind a serial module, for both Bluetooth fakes. Any field may be set later. */

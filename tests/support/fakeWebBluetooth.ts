@@ -132,7 +132,9 @@ export function createFakeWebBluetooth({ robots = [createFakeRobot()] } = {}) {
   }
 
   const browser = {
-    bluetooth: { requestDevice, getAvailability: async () => browser.radioOn },
+    bluetooth: { requestDevice, getAvailability: async () => !browser.blocked },
+    /** By a school's policy. The radio's switch makes no difference to `getAvailability`. */
+    blocked: false,
     robots,
     robot: robots[0],
     radioOn: true,

@@ -29,7 +29,11 @@ export function watchConnection(bluetooth, practice = createPracticeRobot()) {
       const motion = { cutOff: false };
       const commands = [{ port: 'M1', value: 60 }];
       const channel = connection.channel();
-      channel.setFeed({ take: () => commands.splice(0), onEnd: () => (motion.cutOff = true) });
+      channel.setFeed({
+        take: () => commands.splice(0),
+        speedOf: () => 60,
+        onEnd: () => (motion.cutOff = true),
+      });
       channel.flush();
       return motion;
     },

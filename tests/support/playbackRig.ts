@@ -23,7 +23,14 @@ export const losingReplies = (isLost) => (line, run) => {
  * forgotten. The options are the link's and the board's.
  */
 export async function playbackRig({ link: profile = INSTANT_LINK, stepMs = 100, ...options } = {}) {
-  const board = createPretendBoard({ ...profile, ...options });
+  const { answer = (line, run) => run(line) } = options;
+  let deaf = false;
+  let rejections = 0;
+  const board = createPretendBoard({
+    ...profile,
+    ...options,
+    answer: (line, run) => (deaf ? null : answer(line, run)),
+  });
   const app = await connectModelApp({ profile, stepMs, board, connectingMs: 9000, ...options });
   const writes = () => app.link.trace.flatMap(({ wrote }) => wrote ?? []);
   const arrivalsFor = (port) =>
@@ -36,12 +43,17 @@ export async function playbackRig({ link: profile = INSTANT_LINK, stepMs = 100, 
     app.link.trace.length = board.arrivals.length = 0;
   }
 
+  const { write } = app.link;
+  app.link.write = (text) => (rejections-- > 0 ? Promise.reject(new Error('busy')) : write(text));
+
   forgetLines();
   return {
     ...app,
     board,
     writes,
     forgetLines,
+    setDeaf: (isDeaf) => (deaf = isDeaf),
+    rejectWrites: (count) => (rejections = count),
     /** What the app has written, but for HELLO, which moves nothing. */
     lines: () =>
       writes()

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
@@ -6,27 +5,27 @@ import { Toggle } from '@/components/ui/fields/Toggle';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
-import { practiceRobot, useConnectionStore } from '@/store/connection';
+import {
+  practiceRobot,
+  silencePracticeRobot,
+  useConnectionStore,
+  usePracticeStore,
+} from '@/store/connection';
 import { space } from '@/theme/metrics';
 
 /** Lets a class see what the app does when a robot fails. */
 export function PracticeSwitches() {
   const { t } = useTranslation();
   const connected = useConnectionStore((state) => state.practice && state.status === 'connected');
-  const [silent, setSilent] = useState(() => practiceRobot.isSilent());
+  const silent = usePracticeStore((state) => state.silent);
   // A silent robot cannot be connected to, so its switch has to stay in reach.
   if (!connected && !silent) return null;
-
-  function changeSilent(value: boolean) {
-    practiceRobot.setSilent(value);
-    setSilent(value);
-  }
 
   return (
     <Card>
       <Text bold>{t('practice.faults')}</Text>
       <Row wrap style={styles.switches}>
-        <Toggle text={t('practice.silent')} value={silent} onChange={changeSilent} />
+        <Toggle text={t('practice.silent')} value={silent} onChange={silencePracticeRobot} />
         {connected && <Button label={t('practice.drop')} onPress={() => practiceRobot.drop()} />}
       </Row>
     </Card>

@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { Message, type MessageAction } from '@/components/ui/text/Message';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 import type { LinkProblem } from '@/lib/link/connectionState';
-import { connection, useConnected } from '@/store/connection';
+import { connection, startPractising, useConnected, useConnectionStore } from '@/store/connection';
 import { crashReporter } from '@/store/storage';
 
 interface Props {
@@ -16,12 +16,14 @@ interface Props {
 export function ProblemMessage({ problem, onRetry }: Props) {
   const { t } = useTranslation();
   const connected = useConnected();
+  const lostPractice = useConnectionStore((state) => state.practice && state.status === 'lost');
   const sheetOpen = useSheetOpen();
 
   function nextAction(): MessageAction | undefined {
     if (connected || sheetOpen) return undefined;
+    if (lostPractice) return { label: t('connect.tryAgain'), onPress: startPractising };
     if (!onRetry) return { label: t('connect.again'), onPress: () => router.navigate('/connect') };
-    if (problem === 'noBluetooth') return undefined;
+    if (problem === 'noBluetooth' || problem === 'needsHttps') return undefined;
     // A page cannot open a browser's settings.
     if (Platform.OS !== 'web' && (problem === 'permissionDenied' || problem === 'locationOff')) {
       return { label: t('connect.openSettings'), onPress: () => openSettings(problem) };

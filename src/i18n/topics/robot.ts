@@ -59,6 +59,14 @@ export const robot = inEveryLanguage({
         title: 'No Bluetooth here',
         text: 'Open this page in Chrome or Edge, use the tablet app, or try the practice robot.',
       },
+      blocked: {
+        title: 'This browser blocks Bluetooth',
+        text: 'Or this computer has none. Ask your teacher, or try the practice robot.',
+      },
+      needsHttps: {
+        title: 'Bluetooth needs HTTPS',
+        text: 'Ask your teacher for an address that starts with https://, or try the practice robot.',
+      },
       scanFailed: {
         title: 'The search did not start',
         text: 'Wait half a minute, then try again.',
@@ -90,9 +98,10 @@ export const robot = inEveryLanguage({
         title: 'The robot stopped answering',
         text: 'Check the battery, then press Play again.',
       },
-      lineRefused: {
-        title: 'The robot refused a command',
-        text: 'Check that each motor is on the port that you picked.',
+      refused: {
+        motor: 'The robot will not move {{label}} ({{port}})',
+        port: 'The robot will not move the motor on {{port}}',
+        text: 'Check that your robot has this port, and that the motor can go that far.',
       },
     },
   },
@@ -127,11 +136,11 @@ export const robot = inEveryLanguage({
       again: '重新連線',
     },
     practice: {
-      name: '練習機器人',
-      short: '練習',
-      use: '使用練習機器人',
-      hint: '這是 App 裡的假想機器人，可以播放任何時間軸，真的馬達不會轉動。',
-      faults: '讓練習機器人出狀況',
+      name: '模擬機器人',
+      short: '模擬',
+      use: '使用模擬機器人',
+      hint: '這是 App 裡的模擬機器人，可以播放任何時間軸，真的馬達不會轉動。',
+      faults: '讓模擬機器人出狀況',
       silent: '不再回應',
       drop: '模擬斷線',
     },
@@ -152,7 +161,15 @@ export const robot = inEveryLanguage({
       },
       noBluetooth: {
         title: '這裡無法使用藍牙',
-        text: '請改用 Chrome 或 Edge 開啟、使用平板 App，或試試練習機器人。',
+        text: '請改用 Chrome 或 Edge 開啟、使用平板 App，或試試模擬機器人。',
+      },
+      blocked: {
+        title: '這個瀏覽器封鎖了藍牙',
+        text: '也可能是這台電腦沒有藍牙。請問問老師，或試試模擬機器人。',
+      },
+      needsHttps: {
+        title: '藍牙需要 HTTPS',
+        text: '請向老師要一個以 https:// 開頭的網址，或試試模擬機器人。',
       },
       scanFailed: { title: '無法開始搜尋', text: '請等半分鐘再試一次。' },
       nothingFound: {
@@ -173,7 +190,11 @@ export const robot = inEveryLanguage({
     alert: {
       switchOff: { title: '請關掉機器人的電源', text: 'App 沒辦法叫它停下來，馬達可能還在轉。' },
       checkBattery: { title: '機器人沒有回應了', text: '請檢查電池，再按一次「播放」。' },
-      lineRefused: { title: '機器人拒絕了一個指令', text: '請確認每顆馬達都接在你選的連接埠上。' },
+      refused: {
+        motor: '機器人無法轉動「{{label}}」（{{port}}）',
+        port: '機器人無法轉動 {{port}} 上的馬達',
+        text: '請確認機器人有這個連接埠，而且數值沒有超出馬達的範圍。',
+      },
     },
   },
   zhHans: {
@@ -234,6 +255,14 @@ export const robot = inEveryLanguage({
         title: '这里用不了蓝牙',
         text: '请用 Chrome 或 Edge 打开本页、使用平板应用，或者试试模拟机器人。',
       },
+      blocked: {
+        title: '这个浏览器禁用了蓝牙',
+        text: '也可能是这台电脑没有蓝牙。请问问老师，或者试试模拟机器人。',
+      },
+      needsHttps: {
+        title: '蓝牙需要 HTTPS',
+        text: '请向老师要一个以 https:// 开头的网址，或者试试模拟机器人。',
+      },
       scanFailed: { title: '搜索没能开始', text: '请过半分钟再重试。' },
       nothingFound: {
         title: '没有找到机器人',
@@ -253,7 +282,11 @@ export const robot = inEveryLanguage({
     alert: {
       switchOff: { title: '请给机器人关机', text: '应用没能让它停下，电机可能还在转。' },
       checkBattery: { title: '机器人不应答了', text: '请检查电池，然后重新播放。' },
-      lineRefused: { title: '机器人拒绝了一条指令', text: '请检查每个电机是否插在你选的端口上。' },
+      refused: {
+        motor: '机器人无法转动“{{label}}”（{{port}}）',
+        port: '机器人无法转动 {{port}} 上的电机',
+        text: '请确认机器人有这个端口，而且数值没有超出电机的范围。',
+      },
     },
   },
 });

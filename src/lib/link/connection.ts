@@ -12,7 +12,7 @@ import {
 import { createMessageLog, type MessageLog } from './messageLog';
 import { isRadioOff, recheckRadio, requireRadio } from './radio';
 import { runScan, SCAN_SECONDS } from './scan';
-import { createSessions } from './session';
+import { createSessions, type Robot } from './session';
 import { LinkError, type RobotTransport } from './transport';
 
 export interface ConnectionOptions {
@@ -80,17 +80,21 @@ export function createConnection(options: ConnectionOptions): Connection {
     if (!activity.automatic || problem === 'radioOff') report.ended(problem);
   }
 
-  async function join(activity: Activity, deviceId: string) {
+  async function join(
+    activity: Activity,
+    deviceId: string,
+    lastSent: Robot['lastSent'] = new Map(),
+  ) {
+    const robot = { deviceId, lastSent };
     const { task, transport, automatic } = activity;
     // A robot that drops again before its first STOP is through would be chased for ever.
     let mayReconnect = !automatic;
     // Added first so that it runs last, when the session has cleaned up.
     task.onEnd(() => {
-      if (slot.current() === activity && activity.channel)
-        recover(transport, deviceId, mayReconnect);
+      if (slot.current() === activity && activity.channel) recover(transport, robot, mayReconnect);
     });
 
-    const { channel, firmwareVersion } = await sessions.open(task, transport, deviceId);
+    const { channel, firmwareVersion } = await sessions.open(task, transport, robot);
     task.throwIfOver();
     activity.channel = channel;
     // Wheels may still be turning from an earlier link.
@@ -99,14 +103,14 @@ export function createConnection(options: ConnectionOptions): Connection {
     report.update({ status: 'connected', firmwareVersion });
   }
 
-  function recover(transport: RobotTransport, deviceId: string, mayReconnect: boolean) {
+  function recover(transport: RobotTransport, robot: Robot, mayReconnect: boolean) {
     const activity = slot.begin(transport, { automatic: true });
     report.update({ status: 'lost', firmwareVersion: null });
     void run(activity, async () => {
       if (await isRadioOff(transport, clock)) throw new LinkError('radioOff');
       activity.task.throwIfOver();
       report.update({ problem: 'disconnected' });
-      if (mayReconnect) await join(activity, deviceId);
+      if (mayReconnect) await join(activity, robot.deviceId, robot.lastSent);
       else slot.clear();
     });
   }

@@ -48,12 +48,11 @@ export function createConnectionReport(onChange: (state: ConnectionState) => voi
   /** "Robot disconnected" explains why playback ended, so merely looking for robots leaves it up. */
   const lastingProblem = () => (state.problem === 'disconnected' ? state.problem : null);
 
-  /** The student has moved on from the last robot. Only the warning about its motors stays. */
-  const freshStart = () => ({
-    ...NO_DEVICE,
-    problem: null,
-    alerts: state.alerts.filter((alert) => alert === 'switchOff'),
-  });
+  /** The student has moved on from the last robot. Only the warning about real motors stays. */
+  function freshStart(): Partial<ConnectionState> {
+    unstopped.delete(PRACTICE_DEVICE.id);
+    return { ...NO_DEVICE, problem: null, alerts: unstopped.size > 0 ? ['switchOff'] : [] };
+  }
 
   return {
     state: () => state,
@@ -74,7 +73,13 @@ export function createConnectionReport(onChange: (state: ConnectionState) => voi
       update({ ...NO_DEVICE, status, problem: problem ?? lastingProblem() });
     },
     disconnected: () => update({ ...freshStart(), status: 'idle' }),
+    /** What was said of the robot's replies held for that link only. */
+    linkEnded() {
+      for (const alert of state.alerts) if (alert !== 'switchOff') dismiss(alert);
+    },
     notStopped(deviceId: string) {
+      // A practice robot that the student has left has no switch.
+      if (deviceId === PRACTICE_DEVICE.id && !state.practice) return;
       unstopped.add(deviceId);
       raise('switchOff');
     },

@@ -1,15 +1,18 @@
+import type { Port } from '@/lib/kit';
+
 export type ConnectionStatus =
   'off' | 'unauthorized' | 'idle' | 'scanning' | 'connecting' | 'connected' | 'lost';
 
 /** What keeps this device from using Bluetooth at all. */
-export type RadioProblem = 'permissionDenied' | 'radioOff' | 'locationOff' | 'noBluetooth';
+export type RadioProblem =
+  'permissionDenied' | 'radioOff' | 'locationOff' | 'noBluetooth' | 'blocked' | 'needsHttps';
 
 /** Why there is no connection. Each has its own message and next action on screen. */
 export type LinkProblem =
   RadioProblem | 'scanFailed' | 'nothingFound' | 'connectFailed' | 'notARobot' | 'disconnected';
 
-/** Something about the robot that the student should know, connected or not. */
-export type RobotAlert = 'switchOff' | 'checkBattery' | 'lineRefused';
+/** Something about the robot that the student should know. A port is one that it refuses. */
+export type RobotAlert = 'switchOff' | 'checkBattery' | Port;
 
 export interface FoundDevice {
   id: string;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { countFitting, lineOf, parseReply } from './protocol';
+import { lineOf, parseReply } from './protocol';
 
 describe('lines', () => {
   it.each([
@@ -8,15 +8,6 @@ describe('lines', () => {
     [{ port: 'S3', value: 135 }, 'S,S3,135\n'],
     [{ port: 'M4', value: -100 }, 'D,M4,-100\n'],
   ])('writes %j', (command, line) => expect(lineOf(command)).toBe(line));
-
-  it('fits whole lines into 20 bytes', () => {
-    const longest = { port: 'M1', value: -100 };
-    const shortest = { port: 'M1', value: 0 };
-    expect(countFitting([longest, longest, longest])).toBe(2);
-    expect(countFitting([shortest, shortest, shortest])).toBe(2);
-    expect(countFitting([shortest])).toBe(1);
-    expect(countFitting([])).toBe(0);
-  });
 });
 
 describe('replies', () => {

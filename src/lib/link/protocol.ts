@@ -1,4 +1,4 @@
-import { PORTS, WRITE_BYTES, type Port } from '@/lib/kit';
+import { PORTS, type Port } from '@/lib/kit';
 
 export interface MotorCommand {
   readonly port: Port;
@@ -19,13 +19,6 @@ export function isDcPort(port: Port): boolean {
 export function lineOf(command: Command): string {
   if (typeof command === 'string') return `${command}\n`;
   return `${isDcPort(command.port) ? 'D' : 'S'},${command.port},${command.value}\n`;
-}
-
-/** How many of these commands, from the first on, fit in one write. */
-export function countFitting(commands: readonly Command[]): number {
-  let bytes = 0;
-  const tooMany = commands.findIndex((each) => (bytes += lineOf(each).length) > WRITE_BYTES);
-  return tooMany < 0 ? commands.length : tooMany;
 }
 
 // None is anchored at the start: a module's own notices have no line ending, so they run into the

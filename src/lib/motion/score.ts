@@ -2,7 +2,7 @@ import type { MotorCommand } from '@/lib/link/protocol';
 import { servosOf, valueIn, type Motor } from '@/lib/project/model';
 import { clamp } from '@/lib/range';
 import { toRobotValue } from './formula';
-import { frameIndexAt, startOf, valueAfter, valueAt, type Timeline } from './timeline';
+import { placeAt, startOf, valueAfter, valueAt, type Timeline } from './timeline';
 
 export interface ScoreOptions {
   stepMs: number;
@@ -30,11 +30,24 @@ export interface Score {
   stepAfter(timeMs: number): number;
   /** The lines of one step, as a link that keeps up gets them. */
   linesAt(timeMs: number): MotorCommand[];
-  /** The servo's sample that lies nearest in time. */
-  sampleNear(servo: Motor, timeMs: number): number;
+  /** The nearest time at which servos have a sample. */
+  stepNear(timeMs: number): number;
+  /** As the robot is told it. At `startMs` this is the pose that the score starts from. */
+  angleAt(servo: Motor, timeMs: number): number;
+  /** The frame that plays from `timeMs` on, so at an edge the one that starts there. */
+  frameFrom(timeMs: number): PlayedFrame;
+  /** 1 if the robot's angle rises in that frame, -1 if it falls, and 0 at rest or after the end. */
+  directionIn(servo: Motor, frame: PlayedFrame): number;
   /** The speed that each DC motor should have. */
   speedsAt(timeMs: number): MotorCommand[];
   positionAt(timeMs: number): Position;
+}
+
+export interface PlayedFrame {
+  place: number;
+  looped: boolean;
+  fromMs: number;
+  untilMs: number;
 }
 
 export interface Position {
@@ -55,8 +68,6 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
   const dcMotors = timeline.motors.filter((motor) => motor.type === 'dc');
   const startMs = startOf(timeline, fromFrame);
   let endMs = lastFrame === undefined ? totalMs : startOf(timeline, lastFrame + 1);
-  /** Kept for the length of a frame, since resolving hold walks back through the frames. */
-  let latest: { fromMs: number; speeds: MotorCommand[] } | undefined;
 
   function positionAt(timeMs: number): Position {
     const boundedMs = Math.min(timeMs, endMs);
@@ -64,15 +75,14 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     return { elapsedMs: boundedMs - passesDone * totalMs, looped: passesDone > 0 };
   }
 
-  /** The frame that plays from `timeMs` on, so at an edge the one that starts there. */
-  function frameFrom(timeMs: number) {
+  function frameFrom(timeMs: number): PlayedFrame {
     const passStartMs = Math.floor(timeMs / totalMs) * totalMs;
-    const index = frameIndexAt(timeline, Math.floor(timeMs - passStartMs) + 1);
+    const place = placeAt(timeline, Math.floor(timeMs - passStartMs) + 1);
     return {
-      index,
+      place,
       looped: passStartMs > 0,
-      fromMs: passStartMs + startOf(timeline, index),
-      untilMs: passStartMs + startOf(timeline, index + 1),
+      fromMs: passStartMs + startOf(timeline, place),
+      untilMs: passStartMs + startOf(timeline, place + 1),
     };
   }
 
@@ -84,22 +94,22 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
 
   const firstSampleMs = stepsAround(startMs).after;
 
-  function sampleAt(servo: Motor, timeMs: number): MotorCommand {
+  function angleAt(servo: Motor, timeMs: number): number {
     const { elapsedMs, looped } = positionAt(timeMs);
-    return commandFor(servo, valueAt(timeline, servo, elapsedMs, looped));
+    return toRobotValue(servo, valueAt(timeline, servo, elapsedMs, looped));
   }
 
   function speedsOf(motors: readonly Motor[], timeMs: number): MotorCommand[] {
     if (timeMs >= endMs) return motors.map((motor) => commandFor(motor, 0));
-    const { index, looped } = frameFrom(timeMs);
-    return motors.map((motor) => commandFor(motor, valueAfter(timeline, motor, index, looped)));
+    const { place, looped } = frameFrom(timeMs);
+    return motors.map((motor) => commandFor(motor, valueAfter(timeline, motor, place, looped)));
   }
 
   function dcMotorsSetAt(timeMs: number): Motor[] {
     const joinsMidway = timeMs === startMs && fromFrame > 0;
     if (joinsMidway || timeMs === endMs) return dcMotors;
-    const { index, fromMs } = frameFrom(timeMs);
-    const frame = timeline.frames[index];
+    const { place, fromMs } = frameFrom(timeMs);
+    const frame = timeline.frames[place];
     if (!frame || timeMs !== fromMs) return [];
     return dcMotors.filter((motor) => !valueIn(frame, motor).hold);
   }
@@ -116,19 +126,26 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     },
     stepAfter: (timeMs) => (timeMs < endMs ? stepsAround(timeMs).after : Infinity),
     linesAt: (timeMs) => [
-      ...(timeMs === startMs ? placedOnce : sampled).map((servo) => sampleAt(servo, timeMs)),
+      ...(timeMs === startMs ? placedOnce : sampled).map((servo) => ({
+        port: servo.port,
+        value: angleAt(servo, timeMs),
+      })),
       ...speedsOf(dcMotorsSetAt(timeMs), timeMs),
     ],
-    sampleNear(servo, timeMs) {
+    angleAt,
+    frameFrom,
+    directionIn(servo, { place, looped, fromMs }) {
+      if (fromMs >= endMs) return 0;
+      const angleAfter = (at: number) =>
+        toRobotValue(servo, valueAfter(timeline, servo, at, looped));
+      return Math.sign(angleAfter(place) - angleAfter(place - 1));
+    },
+    stepNear(timeMs) {
       const boundedMs = clamp(timeMs, firstSampleMs, endMs);
       const { before, after } = stepsAround(boundedMs);
-      return sampleAt(servo, boundedMs - before < after - boundedMs ? before : after).value;
+      return boundedMs - before < after - boundedMs ? before : after;
     },
-    speedsAt(timeMs) {
-      const fromMs = timeMs < endMs ? frameFrom(timeMs).fromMs : endMs;
-      if (latest?.fromMs !== fromMs) latest = { fromMs, speeds: speedsOf(dcMotors, timeMs) };
-      return [...latest.speeds];
-    },
+    speedsAt: (timeMs) => speedsOf(dcMotors, timeMs),
     positionAt,
   };
 }

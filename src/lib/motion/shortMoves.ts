@@ -1,6 +1,7 @@
 import type { Port } from '@/lib/kit';
 import { valuesFor } from '@/lib/project/frameEdits';
-import { ANGLE, servosOf, type Frame, type Motor } from '@/lib/project/model';
+import { ANGLE, rangeOf, servosOf, type Frame, type Motor } from '@/lib/project/model';
+import { fitToRange } from '@/lib/range';
 import { toRobotValue } from './formula';
 import { createScore, type Score } from './score';
 import { startOf, timelineOf, valueAfter, type Timeline } from './timeline';
@@ -24,10 +25,10 @@ function frameOf(
 }
 
 /** The frame's angles at once, and its speeds for as long as it lasts. */
-export function testFrameScore(timeline: Timeline, index: number, stepMs: number): Score {
-  const targetOf = (motor: Motor) => valueAfter(timeline, motor, index);
+export function testFrameScore(timeline: Timeline, place: number, stepMs: number): Score {
+  const targetOf = (motor: Motor) => valueAfter(timeline, motor, place);
   const motors = timeline.motors.map((motor) => ({ ...motor, homeAngle: targetOf(motor) }));
-  const durationMs = startOf(timeline, index + 1) - startOf(timeline, index);
+  const durationMs = startOf(timeline, place + 1) - startOf(timeline, place);
   const frames = [frameOf(motors, durationMs, targetOf)];
   return createScore(timelineOf({ motors, frames }), { stepMs, placedOnce: servosOf(motors) });
 }
@@ -38,7 +39,8 @@ export function goToStartScore(all: readonly Motor[], lastSent: LastSent, stepMs
   const frames = [frameOf(servos, GO_TO_START_MS, (servo) => servo.homeAngle)];
   const motors = servos.map((servo) => {
     const sent = lastSent(servo.port);
-    return sent === undefined ? servo : { ...servo, homeAngle: toStudentAngle(servo, sent) };
+    if (sent === undefined) return servo;
+    return { ...servo, homeAngle: fitToRange(toStudentAngle(servo, sent), rangeOf(servo)) };
   });
   const placedOnce = motors.filter((servo) => lastSent(servo.port) === undefined);
   return createScore(timelineOf({ motors, frames }), { stepMs, placedOnce });

@@ -1,50 +1,39 @@
 import type { Cancel, Clock } from '@/lib/clock';
-import type { Channel } from '@/lib/link/channel';
-import type { MotorCommand } from '@/lib/link/protocol';
-import { createSteadyFlag } from './steadyFlag';
+import type { Channel, Feed } from '@/lib/link/channel';
 
 /** Something that the player runs: it hands out lines when the link has room for them. */
-export interface Motion {
-  /** One write's worth of lines, or nothing. */
-  take(): MotorCommand[];
+export interface Motion extends Omit<Feed, 'onEnd'> {
   /** How long until there may be something new to take. */
   waitMs(): number;
-  /** Asked when `take` has just given nothing. */
-  isDone(): boolean;
-  isBehind(): boolean;
 }
 
 interface MotionListener {
-  onLinkBehind(behind: boolean): void;
+  onTick(): void;
   /** The motion finished, was stopped, or gave way to another. */
   onEnd(): void;
 }
 
 /** Makes the motion the channel's feed, and wakes the channel whenever something falls due. */
 export function runMotion(
-  motion: Motion,
+  { take, speedOf, waitMs }: Motion,
   channel: Channel,
   clock: Clock,
-  { onLinkBehind, onEnd }: MotionListener,
+  { onTick, onEnd }: MotionListener,
 ): void {
-  const steady = createSteadyFlag();
   let cancelTick: Cancel | undefined;
 
   function scheduleTick() {
-    cancelTick = clock.after(motion.waitMs(), () => {
+    cancelTick = clock.after(waitMs(), () => {
       scheduleTick();
-      onLinkBehind(steady(motion.isBehind(), clock.now()));
       channel.flush();
+      onTick();
     });
   }
 
   scheduleTick();
   channel.setFeed({
-    take() {
-      const lines = motion.take();
-      if (lines.length === 0 && motion.isDone()) channel.setFeed(null);
-      return lines;
-    },
+    take,
+    speedOf,
     onEnd() {
       cancelTick?.();
       onEnd();

@@ -90,7 +90,7 @@ describe('Play', () => {
     });
     player.play(swing, { loop: false });
     await clock.advance(2000);
-    expect(values('S1')).toEqual([70, 50, 90, 130, 70, 50, 90, 130]);
+    expect(values('S1')).toEqual([70, 50, 90, 130, 100, 90, 70, 50, 90, 130]);
   });
 });
 
@@ -111,7 +111,7 @@ describe('ending a motion', () => {
       rig.player[action]();
       expect(rig.states.at(-1).motion).toBeNull();
       await rig.clock.advance(5000);
-      expect(rig.lines()).toEqual(['STOP', 'D,M1,0']);
+      expect(rig.lines()).toEqual(['STOP', 'D,M1,0', 'STOP']);
       expect(rig.player.position()).toEqual({ elapsedMs: 250, looped: false });
       expect(rig.clock.pendingTimers()).toBe(0);
     },
@@ -121,7 +121,7 @@ describe('ending a motion', () => {
     const rig = await midSwing();
     rig.player.stop();
     await rig.playToEnd(swing);
-    expect(rig.lines().slice(0, 3)).toEqual(['STOP', 'D,M1,0', 'S,S1,70']);
+    expect(rig.lines().slice(0, 4)).toEqual(['STOP', 'D,M1,0', 'STOP', 'S,S1,80']);
     expect(rig.values('M1')).toEqual([0, 30, 0]);
   });
 
@@ -129,7 +129,7 @@ describe('ending a motion', () => {
     const rig = await midSwing();
     rig.player.tryMotor(motor('M2'));
     await rig.clock.advance(5000);
-    expect(rig.lines()).toEqual(['D,M1,0', 'D,M2,50', 'D,M2,0']);
+    expect(rig.lines()).toEqual(['D,M1,0', 'STOP', 'D,M2,50', 'D,M2,0', 'STOP']);
     expect(rig.states.map(({ motion }) => motion)).toEqual(['timeline', 'tryMotor', null]);
   });
 

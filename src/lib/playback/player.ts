@@ -1,18 +1,19 @@
 import { isEqual } from 'es-toolkit';
 import type { Clock } from '@/lib/clock';
-import type { Channel } from '@/lib/link/channel';
-import type { MotorCommand } from '@/lib/link/protocol';
-import { commandFor, createScore, type Position, type Score } from '@/lib/motion/score';
+import type { Channel, StopOptions } from '@/lib/link/channel';
+import { toRobotValue } from '@/lib/motion/formula';
+import { createScore, type Position, type Score } from '@/lib/motion/score';
 import { goToStartScore, testFrameScore, tryMotorScore } from '@/lib/motion/shortMoves';
 import type { Timeline } from '@/lib/motion/timeline';
 import { servosOf, type Frame, type Motor } from '@/lib/project/model';
-import { startFollowing } from './followMotion';
+import { createGlide, followMotion, type Pose } from './glide';
 import { runMotion, type Motion } from './motion';
-import { startScore, type ScoreMotion } from './scoreMotion';
+import { scoreMotion, type ScoreMotion } from './scoreMotion';
 
 type Running =
   | { kind: 'timeline'; motion: ScoreMotion; frames: readonly Frame[] }
-  | { kind: ShortMove | 'follow'; motion: Motion };
+  | { kind: ShortMove; motion: ScoreMotion }
+  | { kind: 'follow'; motion: Motion };
 
 type ShortMove = 'testFrame' | 'goToStart' | 'tryMotor';
 
@@ -47,7 +48,7 @@ export interface Player {
   /** Play while the same frames are playing changes nothing, unless `fromFrame` is given. */
   play(timeline: Timeline, options: PlayOptions): void;
   setLoop(loop: boolean): void;
-  testFrame(timeline: Timeline, index: number): void;
+  testFrame(timeline: Timeline, place: number): void;
   goToStart(motors: readonly Motor[]): void;
   /** A small, brief move that shows which motor this is and which way it turns. */
   tryMotor(motor: Motor): void;
@@ -56,8 +57,9 @@ export interface Player {
   stopFollowing(): void;
   /** Sends STOP whenever there is a robot, moving or not, and switches following off. */
   stop(): void;
-  /** Like `stop`, but only if something is or may be moving. */
-  interrupt(): void;
+  mayBeMoving(): boolean;
+  /** Like `stop`, but only if something may be moving. Resolves with the robot's answer, or without. */
+  interrupt(options?: StopOptions): Promise<void>;
   /** Stops the motion, if one runs. Following stays on, and takes over. */
   endMotion(): void;
   /** Where the timeline is playing, or where it ended until another motion starts. */
@@ -74,14 +76,19 @@ interface PlayerOptions {
 export function createPlayer({ clock, channel, stepMs, onChange }: PlayerOptions): Player {
   let running: Running | null = null;
   let endedAt: Position | null = null;
-  let followed: MotorCommand[] | null = null;
+  let followed: Pose | null = null;
   let state = AT_REST;
 
   const position = () => (running?.kind === 'timeline' ? running.motion.position() : endedAt);
 
-  function publish(missingTurns: boolean) {
-    const motion = running && running.kind !== 'follow' ? running.kind : null;
-    const next = { motion, leadingIn: false, following: followed !== null, missingTurns };
+  function publish() {
+    const scored = running?.kind === 'follow' ? null : running;
+    const next = {
+      motion: scored?.kind ?? null,
+      leadingIn: scored?.motion.isLeadingIn() ?? false,
+      following: followed !== null,
+      missingTurns: scored?.kind === 'timeline' && scored.motion.isMissingTurns(),
+    };
     if (!isEqual(next, state)) onChange((state = next));
   }
 
@@ -92,32 +99,37 @@ export function createPlayer({ clock, channel, stepMs, onChange }: PlayerOptions
     running = next;
     if (next.kind !== 'follow') endedAt = null;
     runMotion(next.motion, link, clock, {
-      onLinkBehind: (behind) => publish(behind && running?.kind === 'timeline'),
+      onTick: publish,
       onEnd() {
         if (running !== next) return;
         endedAt = position();
         running = null;
-        if (next.kind === 'follow' || !next.motion.isDone()) followed = null;
-        publish(false);
+        if (next.kind === 'follow' || !channel()) followed = null;
+        publish();
         resumeFollowing();
       },
     });
-    publish(false);
+    publish();
   }
 
   function resumeFollowing() {
     if (running || !followed) return;
     start((link) => ({
       kind: 'follow',
-      motion: startFollowing(() => followed ?? [], link, clock, stepMs()),
+      motion: followMotion(() => followed ?? [], createGlide(link, clock, stepMs())),
     }));
   }
 
   function startShortMove(kind: ShortMove, scoreFor: (link: Channel) => Score) {
-    start((link) => ({ kind, motion: startScore(scoreFor(link), clock, link.speed) }));
+    start((link) => ({ kind, motion: scoreMotion(scoreFor(link), link, clock) }));
   }
 
-  const stop = () => void channel()?.stop();
+  const mayBeMoving = () => running !== null || channel()?.isAtRest() === false;
+
+  async function stop(options?: StopOptions) {
+    followed = null;
+    await channel()?.stop(options);
+  }
 
   return {
     play(timeline, { loop, fromFrame, lastFrame }) {
@@ -126,7 +138,7 @@ export function createPlayer({ clock, channel, stepMs, onChange }: PlayerOptions
       if ((playing && fromFrame === undefined) || !frames[fromFrame ?? 0]) return;
       start((link) => {
         const score = createScore(timeline, { stepMs: stepMs(), fromFrame, lastFrame });
-        const motion = startScore(score, clock, link.speed);
+        const motion = scoreMotion(score, link, clock);
         motion.setLoop(loop);
         return { kind: 'timeline', motion, frames };
       });
@@ -134,9 +146,9 @@ export function createPlayer({ clock, channel, stepMs, onChange }: PlayerOptions
     setLoop(loop) {
       if (running?.kind === 'timeline') running.motion.setLoop(loop);
     },
-    testFrame(timeline, index) {
-      if (!timeline.frames[index]) return;
-      startShortMove('testFrame', () => testFrameScore(timeline, index, stepMs()));
+    testFrame(timeline, place) {
+      if (!timeline.frames[place]) return;
+      startShortMove('testFrame', () => testFrameScore(timeline, place, stepMs()));
     },
     goToStart(motors) {
       startShortMove('goToStart', (link) => goToStartScore(motors, link.lastSent, stepMs()));
@@ -145,28 +157,27 @@ export function createPlayer({ clock, channel, stepMs, onChange }: PlayerOptions
       startShortMove('tryMotor', () => tryMotorScore(motor, stepMs()));
     },
     follow(motors, angleOf) {
-      const link = channel();
-      if (!link) return;
-      followed = servosOf(motors).map((servo) => commandFor(servo, angleOf(servo)));
-      publish(state.missingTurns);
+      if (!channel()) return;
+      followed = servosOf(motors).map((servo) => ({
+        servo,
+        value: toRobotValue(servo, angleOf(servo)),
+      }));
+      publish();
+      if (running?.kind === 'follow') channel()?.flush();
       resumeFollowing();
-      link.flush();
     },
     stopFollowing() {
       followed = null;
-      if (running?.kind === 'follow') stop();
-      else publish(state.missingTurns);
+      if (running?.kind === 'follow') void stop();
+      else publish();
     },
-    stop,
-    interrupt() {
-      if (running || channel()?.mayBeMoving()) stop();
+    stop: () => void stop(),
+    mayBeMoving,
+    async interrupt(options) {
+      if (mayBeMoving()) await stop(options);
     },
     endMotion() {
-      if (!state.motion) return;
-      const pose = followed;
-      stop();
-      followed = pose;
-      resumeFollowing();
+      if (state.motion) void channel()?.stop();
     },
     position,
   };

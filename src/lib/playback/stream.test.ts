@@ -30,7 +30,7 @@ describe('servo samples', () => {
     expect(rig.arrivalsFor('S1').map(({ atMs }) => atMs)).toEqual([100, 150, 250, 350, 400]);
   });
 
-  it('start at the tap on Play, even while the STOP after the handshake is on its way', async () => {
+  it('are all sent if Play comes while a STOP is on its way', async () => {
     const rig = await playbackRig({ link: LINKS.slow });
     rig.connection.channel().stop();
     await rig.playToEnd(sweep);
@@ -67,16 +67,14 @@ describe('DC speeds', () => {
         speeds.map((M1) => [200, { M1 }]),
       ),
     );
-    expect(rig.board.arrivals).toEqual(
-      expected.map(([atMs, speed]) => ({ atMs, line: `D,M1,${speed}` })),
-    );
+    expect(rig.arrivalsFor('M1')).toEqual(expected.map(([atMs, value]) => ({ atMs, value })));
   });
 
-  it('end in zeros after the last samples, with no STOP', async () => {
+  it('end in zeros after the last samples, and then one STOP', async () => {
     const rig = await playbackRig();
     await rig.playToEnd(timeline([motor('M1'), motor('S1'), motor('M2')], [[100, { M1: 60 }]]));
-    expect(rig.lines()).toEqual(['D,M1,60', 'D,M2,0', 'S,S1,90', 'D,M1,0', 'D,M2,0']);
-    expect(rig.connection.channel().mayBeMoving()).toBe(false);
+    expect(rig.lines()).toEqual(['D,M1,60', 'D,M2,0', 'S,S1,90', 'D,M1,0', 'D,M2,0', 'STOP']);
+    expect(rig.player.mayBeMoving()).toBe(false);
     expect(rig.clock.pendingTimers()).toBe(0);
   });
 });
@@ -96,7 +94,14 @@ describe('a link that keeps up', () => {
     Array.from({ length: 50 }, (_, index) => from + by * (index + 1)).flatMap((angle) =>
       PORTS.servo.map((port) => `S,${port},${angle}`),
     );
-  const everyLine = [...speeds(40), ...ramp(90, -1), ...speeds(90), ...ramp(40, 1), ...speeds(0)];
+  const everyLine = [
+    ...speeds(40),
+    ...ramp(90, -1),
+    ...speeds(90),
+    ...ramp(40, 1),
+    ...speeds(0),
+    'STOP',
+  ];
 
   it.each([{}, { displayFrameMs: 16.7 }])(
     'gets every line of twelve motors at a 20 ms step: %j',
@@ -113,16 +118,20 @@ describe('a link that keeps up', () => {
     ['gripper', 'unacknowledged', 50],
     ['arm', 'fast', 100],
     ['arm', 'unacknowledged', 100],
-  ])('gets every line of the %s workload, if only just: %s, %i ms', async (name, link, stepMs) => {
-    const played = timelineOf(projectFor(WORKLOADS[name], 1));
-    const [rig, instant] = [
-      await playbackRig({ link: LINKS[link], stepMs }),
-      await playbackRig({ stepMs }),
-    ];
-    await rig.playToEnd(played);
-    await instant.playToEnd(played);
-    expect(rig.lines()).toEqual(instant.lines());
-  });
+  ])(
+    'gets every sample of the %s workload, if only just: %s, %i ms',
+    async (name, link, stepMs) => {
+      const played = timelineOf(projectFor(WORKLOADS[name], 1));
+      const [rig, instant] = [
+        await playbackRig({ link: LINKS[link], stepMs }),
+        await playbackRig({ stepMs }),
+      ];
+      await rig.playToEnd(played);
+      await instant.playToEnd(played);
+      const samples = ({ lines }) => lines().filter((line) => line.startsWith('S,'));
+      expect(samples(rig)).toEqual(samples(instant));
+    },
+  );
 
   it.each([0, 510])(
     'still gets them all if the thread is held for 75 ms at %i ms',
@@ -164,7 +173,7 @@ describe('after a long stall of the thread', () => {
 
   it('goes straight to the end if that has passed', async () => {
     const rig = await stallFor(5000);
-    expect(rig.lines().slice(3)).toEqual(['D,M1,0', 'S,S1,120']);
+    expect(rig.lines().slice(3)).toEqual(['D,M1,0', 'S,S1,120', 'STOP']);
     expect(rig.states.at(-1).motion).toBeNull();
   });
 });

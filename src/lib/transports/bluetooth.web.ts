@@ -2,5 +2,5 @@ import type { RobotTransport } from '@/lib/link/transport';
 import { createWebBluetoothTransport } from './webBluetooth';
 
 export function createBluetoothTransport(): RobotTransport {
-  return createWebBluetoothTransport(navigator.bluetooth);
+  return createWebBluetoothTransport(navigator.bluetooth, window);
 }

@@ -8,7 +8,6 @@ export const RECORDED_LINES = 1000;
 export interface PracticeRobot extends RobotTransport {
   /** While silent it takes every line and answers none, like a robot with a flat battery. */
   setSilent(silent: boolean): void;
-  isSilent(): boolean;
   /** Ends the link, as walking out of range would. */
   drop(): void;
   /** The latest lines that it was sent, oldest first. */
@@ -55,7 +54,6 @@ export function createPracticeRobot(): PracticeRobot {
     setSilent(value) {
       silent = value;
     },
-    isSilent: () => silent,
     drop() {
       if (!link) return;
       link = null;

@@ -84,7 +84,7 @@ test('a reconnect needs no chooser', async () => {
 });
 
 test.each([
-  ['radioOff', (browser) => browser.setRadio(false), 0],
+  ['blocked', (browser) => (browser.blocked = true), 0],
   ['permissionDenied', (browser) => browser.setPermission(false), 0],
   ['scanFailed', (browser) => (browser.choose = () => Promise.reject(new Error('crash'))), 1],
 ])('%s is told apart', async (problem, cause, errorsLogged) => {
@@ -92,6 +92,12 @@ test.each([
   cause(link.browser);
   await link.find();
   expect([link.problems(), link.errors.length]).toEqual([[problem], errorsLogged]);
+});
+
+test('a page served over plain HTTP says that Bluetooth needs HTTPS', async () => {
+  const link = watchConnection(createWebBluetoothTransport(undefined, { isSecureContext: false }));
+  await link.connection.scan({ showAll: false });
+  expect(link.problems()).toEqual(['needsHttps']);
 });
 
 test('a browser without Bluetooth says so, and still has the practice robot', async () => {

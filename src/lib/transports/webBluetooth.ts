@@ -21,7 +21,10 @@ async function choose(bluetooth: Bluetooth, showAll: boolean): Promise<Bluetooth
 }
 
 /** Bluetooth in a browser. `bluetooth` is missing in Safari, in Firefox and over plain HTTP. */
-export function createWebBluetoothTransport(bluetooth: Bluetooth | undefined): RobotTransport {
+export function createWebBluetoothTransport(
+  bluetooth: Bluetooth | undefined,
+  { isSecureContext } = { isSecureContext: true },
+): RobotTransport {
   // Only the chooser hands out devices, so a reconnect needs the object from the first time.
   const picked = new Map<string, BluetoothDevice>();
   let endScan = () => {};
@@ -36,8 +39,9 @@ export function createWebBluetoothTransport(bluetooth: Bluetooth | undefined): R
   return {
     usesChooser: true,
     async checkRadio() {
-      if (!bluetooth) return 'noBluetooth';
-      return (await bluetooth.getAvailability()) ? null : 'radioOff';
+      if (!bluetooth) return isSecureContext ? 'noBluetooth' : 'needsHttps';
+      // False for a policy's block and for a missing adapter. It says nothing of the radio's switch.
+      return (await bluetooth.getAvailability()) ? null : 'blocked';
     },
     // Browsers do not tell a page when the radio is switched.
     onRadioChange: () => () => {},

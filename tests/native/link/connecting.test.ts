@@ -1,5 +1,5 @@
 import { BOTH_RADIOS, connected, pass, withFakeTime } from './phone';
-import { createFakeRobot } from '../../support/fakeRobot';
+import { CONNECTING_LINES, createFakeRobot } from '../../support/fakeRobot';
 import { SERIAL_MODULE_LAYOUTS } from '../../support/fakeRobotModules';
 
 withFakeTime();
@@ -9,7 +9,7 @@ describe.each(BOTH_RADIOS)('connecting over %s', (_name, createLink) => {
 
   test('greets, then stops the robot, and remembers it', async () => {
     const link = await connected(createLink());
-    expect(link.robot.lines).toEqual(['HELLO', 'STOP']);
+    expect(link.robot.lines).toEqual(CONNECTING_LINES);
     expect(link.remembered).toEqual([link.robot.id]);
     expect(link.statuses().slice(-2)).toEqual(['connecting', 'connected']);
     expect(link.state()).toMatchObject({
@@ -69,7 +69,7 @@ describe.each(BOTH_RADIOS)('connecting over %s', (_name, createLink) => {
       await pass(1000);
       expect(await result).toBe(true);
       await pass(5000);
-      expect(link.robot.lines).toEqual(['OK+CONNHELLO', 'HELLO', 'STOP']);
+      expect(link.robot.lines).toEqual(['OK+CONNHELLO', ...CONNECTING_LINES]);
       expect(link.state().alerts).toEqual([]);
     });
 

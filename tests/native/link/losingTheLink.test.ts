@@ -1,9 +1,9 @@
 import { BOTH_RADIOS, connected, pass, withFakeTime } from './phone';
-import { createFakeRobot } from '../../support/fakeRobot';
+import { CONNECTING_LINES, createFakeRobot } from '../../support/fakeRobot';
 
 withFakeTime();
 
-describe.each(BOTH_RADIOS)('losing the link over %s', (_name, createLink) => {
+describe.each(BOTH_RADIOS)('losing the link over %s', (name, createLink) => {
   async function moving(options) {
     const link = await connected(createLink(options));
     const motion = link.turnWheel();
@@ -20,7 +20,7 @@ describe.each(BOTH_RADIOS)('losing the link over %s', (_name, createLink) => {
     expect([link.motion.cutOff, link.connection.channel()]).toEqual([true, null]);
 
     await pass(60_000);
-    expect(link.robot.lines).toEqual(['HELLO', 'STOP']);
+    expect(link.robot.lines).toEqual(CONNECTING_LINES);
     expect(link.statuses().slice(-3)).toEqual(['connected', 'lost', 'connected']);
     expect(link.state()).toMatchObject({ problem: 'disconnected', alerts: [] });
   });
@@ -91,7 +91,10 @@ describe.each(BOTH_RADIOS)('losing the link over %s', (_name, createLink) => {
     expect([link.problems(), link.robot.turning.size]).toEqual([[], 0]);
   });
 
-  test('switching the radio off says so, and never reconnects', async () => {
+  // A browser cannot tell that the radio is off.
+  const testOnPhone = name === 'ble-plx' ? test : () => {};
+
+  testOnPhone('switching the radio off says so, and never reconnects', async () => {
     const link = await moving();
     link.system.setRadio(false, { settleMs: 1500 });
     await pass(5000);

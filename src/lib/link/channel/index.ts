@@ -1,165 +1,179 @@
 import type { Clock } from '@/lib/clock';
 import type { Port } from '@/lib/kit';
-import { parseReply, type MotorCommand } from '../protocol';
+import { parseReply, type Command } from '../protocol';
 import type { RobotTransport } from '../transport';
-import type { LinkSpeed } from './linkMeter';
+import { createFeeder } from './feeder';
+import type { Account } from './ledger';
 import { createMotorRecord } from './motorRecord';
 import { createOutbox } from './outbox';
-import type { Outgoing } from './replyQueue';
 import { createSilenceWatch } from './silenceWatch';
 import { createStopper } from './stopper';
+import type { Channel, ChannelEvent, Feed, StopOptions } from './types';
+import { createWheelRecord } from './wheelRecord';
 
-export type { LinkSpeed };
+export type { LinkSpeed } from './outbox';
+export type { Channel, ChannelEvent, Feed, StopOptions };
 
-export type ChannelEvent =
-  /** An ERR reply. Motion continues. */
-  | { type: 'refused'; code: string }
-  /** Nothing answered for 3 s of motion. The channel has already begun to stop. */
-  | { type: 'silent' }
-  /** A robot that was silent, or missed a stop, has accepted a motion's line again. */
-  | { type: 'answering' }
-  /** A write hung, or writes keep failing. The channel has closed itself. */
-  | { type: 'broken' }
-  /** The outcome of a stop, whoever asked for it. */
-  | { type: 'stopped'; delivered: boolean };
-
-/** A running motion. It is asked at the moment of each write, so nothing goes stale in a queue. */
-export interface Feed {
-  /** What to write now: at most one write's worth, or nothing. */
-  take(): MotorCommand[];
-  /** The channel has let go of this feed: it was replaced or stopped, or the link is gone. */
-  onEnd(): void;
-}
-
-/** Everything written to the robot over one connection, and the replies to it. */
-export interface Channel {
-  greet(): void;
-  /** Ends any motion, then sends STOP and zeros. True once the robot has answered. Never rejects. */
-  stop(): Promise<boolean>;
-  /** Whether a DC motor may be turning, as far as we know. Still valid after `close`. */
-  mayBeMoving(): boolean;
-  /** The link is gone: ends any motion and pending stop, and writes and emits nothing more. */
-  close(): void;
-  /** Starts a motion, after zeros for any left running. Null says that a motion is complete. */
-  setFeed(feed: Feed | null): void;
-  /** Tells the channel that the feed has something new. */
-  flush(): void;
-  lastSent(port: Port): number | undefined;
-  speed(): LinkSpeed;
-}
-
+/** `lastSent` is kept up to date, and can be handed on to the next channel to the same robot. */
 export function createChannel(
   transport: Pick<RobotTransport, 'write' | 'onLine'>,
   clock: Clock,
   onEvent: (event: ChannelEvent) => void,
+  lastSent = new Map<Port, number>(),
 ): Channel {
-  let feed: Feed | null = null;
-  let closed = false;
-  // A spoilt HELLO may be answered by ERR, which is nothing to tell the student.
-  let onlyGreeted = true;
-  let wentQuiet = false;
+  let phase: 'greeting' | 'greeted' | 'open' | 'closed' = 'open';
+  let wasSilent = false;
 
-  const motors = createMotorRecord();
+  const motors = createMotorRecord(clock, onEvent);
+  const wheels = createWheelRecord();
+  const feeder = createFeeder(clock, motors);
+  const stopper = createStopper((delivered) => {
+    motors.forgetSpeeds();
+    onEvent({ type: 'stopped', delivered });
+  });
   const outbox = createOutbox({
     clock,
     write: (text) => transport.write(text),
-    pull: () => motionLines(feed?.take() ?? []),
-    onWrite(lines) {
-      for (const { command } of lines) {
-        if (command !== 'HELLO') onlyGreeted = false;
-        if (typeof command !== 'string') motors.sent(command);
-      }
+    onWritten([command], written) {
+      if (phase === 'greeted' && !written) phase = 'greeting';
+      if (command !== 'STOP') return;
+      if (written) stopper.wroteStop(outbox.awaitsStop());
+      else stopper.stopRejected();
     },
+    onTimeout() {
+      if (!outbox.isInStep()) silence.expect();
+      silence.pauseAsking();
+      stopper.timedOut();
+    },
+    onAccount,
+    onChange: flush,
     onBroken() {
       close();
       onEvent({ type: 'broken' });
     },
   });
-  const stopper = createStopper({
-    clock,
-    send: outbox.send,
-    mayRetry: () => feed === null,
-    onOutcome(delivered) {
-      if (delivered) motors.zeros().forEach(motors.confirmed);
-      else wentQuiet = true;
-      onEvent({ type: 'stopped', delivered });
-    },
-  });
-  const silence = createSilenceWatch(clock, sendMotion, () => {
-    void stop();
-    wentQuiet = true;
-    onEvent({ type: 'silent' });
-  });
+  const { replyLimitMs } = outbox;
+  const silence = createSilenceWatch({ clock, replyLimitMs, onSilent, onMayAsk: flush });
+
   const stopListening = transport.onLine((line) => {
     const reply = parseReply(line);
-    if (closed || onlyGreeted || !reply || reply.type === 'handshake') return;
-    silence.reset();
-    outbox.answered(reply.type === 'ok');
-    if (reply.type === 'error') onEvent({ type: 'refused', code: reply.code });
+    if (!reply) return;
+    if (reply.type !== 'handshake') {
+      silence.reset();
+      if (wasSilent) onEvent({ type: 'answering' });
+      wasSilent = false;
+    }
+    stopper.heard();
+    outbox.hear(reply);
   });
 
-  function motionLines(commands: readonly MotorCommand[]): Outgoing[] {
-    if (commands.length > 0) silence.sent(commands);
-    return commands.map((command) => {
-      const line = { command, onAccepted: () => accepted(command) };
-      // A garbled zero would leave its motor running, so it gets a second chance.
-      const onRefused = () => outbox.send(motors.isAwaitedZero(command) ? [line] : []);
-      return { ...line, onRefused };
-    });
+  function onAccount(account: Account) {
+    wheels.learn(account, stopper.isStopping());
+    motors.learn(account, feeder.isMoving());
+    stopper.learn(account);
+    if (feeder.isMoving() && wheels.zeros().some(motors.hasGivenUp)) void stop();
   }
 
-  function accepted(command: MotorCommand) {
-    motors.confirmed(command);
-    if (wentQuiet) onEvent({ type: 'answering' });
-    wentQuiet = false;
+  function onSilent() {
+    const feed = feeder.feed();
+    // A stop with no motion waiting behind it makes its own report.
+    if (!feed && stopper.isStopping()) return;
+    if (!feed || feed.speedOf) void stop();
+    wasSilent = true;
+    onEvent({ type: 'silent' });
   }
 
-  function sendMotion(commands: readonly MotorCommand[]) {
-    outbox.send(motionLines(commands));
+  /** In order of urgency. Null if the motion is complete. */
+  function nextLines(): Command[] | null {
+    if (phase !== 'open') return phase === 'greeting' && outbox.hasRoom() ? ['HELLO'] : [];
+    if (stopper.isUrgent()) return outbox.hasRoomForStop() ? ['STOP'] : [];
+    if (!outbox.hasRoom()) return [];
+    if (!outbox.isInStep()) return linesOutOfStep();
+    const link = outbox.speed();
+    if (stopper.isStopping()) return stopper.take(link.linesPerWrite, outbox.isAwaiting());
+    if (needsClosingStop()) return [];
+    const trial = outbox.takeTrial();
+    return trial.length > 0 ? trial : feeder.take(link);
   }
 
-  /** The motion hears last, so that whatever its owner does next finds the channel in order. */
-  function endMotionWith<Result>(action: () => Result): Result {
-    const ended = feed;
-    feed = null;
-    silence.reset();
-    outbox.clear();
-    const result = action();
-    ended?.onEnd();
-    return result;
+  /** Until a HELLO is answered nothing is set going, but a wheel that is due to stop is told so. */
+  function linesOutOfStep(): Command[] {
+    const zero = wheels.zeros().find(({ port }) => lastSent.get(port) && !feeder.speedOf(port));
+    if (zero) return [zero];
+    return silence.mayAsk() ? ['HELLO'] : [];
   }
 
-  function stop(): Promise<boolean> {
-    if (closed) return Promise.resolve(false);
-    return endMotionWith(() => stopper.stop(motors.zeros()));
+  const needsClosingStop = () => wheels.wereDriven() && !feeder.isMoving();
+
+  function flush() {
+    if (phase === 'open' && needsClosingStop() && !outbox.isAwaiting()) {
+      void beginStop({ urgent: !outbox.isInStep(), hurried: false });
+    }
+    const lines = nextLines();
+    if (!lines) setFeed(null);
+    else if (lines.length > 0) write(lines);
   }
 
+  function write(lines: readonly Command[]) {
+    if (phase === 'greeting') phase = 'greeted';
+    for (const command of lines) {
+      if (command !== 'HELLO') silence.expect();
+      if (command === 'STOP') stopper.writingStop();
+      if (typeof command === 'string') continue;
+      lastSent.set(command.port, command.value);
+      motors.sent(command);
+      wheels.sent(command);
+    }
+    outbox.write(lines);
+  }
+
+  function beginStop(manner: StopOptions & { urgent: boolean }) {
+    wheels.stopping();
+    return stopper.begin({ zeros: wheels.zeros(), ...manner });
+  }
+
+  function stop({ hurried } = { hurried: false }): Promise<boolean> {
+    if (phase === 'closed') return Promise.resolve(false);
+    phase = 'open';
+    motors.forgetAll();
+    const outcome = beginStop({ urgent: true, hurried });
+    setFeed(null);
+    return outcome;
+  }
+
+  /** The old motion hears last, so that whatever its owner does next finds the channel in order. */
   function setFeed(next: Feed | null) {
-    if (closed) return next?.onEnd();
-    const ended = feed;
-    feed = next;
-    if (next) sendMotion(ended || wentQuiet ? motors.zeros() : []);
+    if (phase === 'closed') return next?.onEnd();
+    const ended = feeder.replace(next);
+    if (next && !outbox.isInStep()) {
+      silence.reset();
+      silence.expect();
+    }
+    flush();
     ended?.onEnd();
   }
 
   function close() {
-    if (closed) return;
-    closed = true;
-    endMotionWith(() => {
-      stopListening();
-      outbox.close();
-      stopper.close();
-    });
+    if (phase === 'closed') return;
+    phase = 'closed';
+    stopListening();
+    outbox.close();
+    silence.reset();
+    stopper.close();
+    feeder.replace(null)?.onEnd();
   }
 
   return {
-    greet: () => outbox.send([{ command: 'HELLO' }]),
+    greet() {
+      if (phase !== 'closed') phase = 'greeting';
+      flush();
+    },
     stop,
-    mayBeMoving: () => motors.zeros().length > 0,
+    mayBeTurning: () => wheels.zeros().length > 0,
+    isAtRest: () => !wheels.wereDriven() && !stopper.isStopping() && wheels.zeros().length === 0,
     close,
     setFeed,
-    flush: outbox.flush,
-    lastSent: motors.lastSent,
-    speed: outbox.speed,
+    flush,
+    lastSent: (port) => lastSent.get(port),
   };
 }

@@ -1,33 +1,110 @@
+import type { Clock } from '@/lib/clock';
 import type { Port } from '@/lib/kit';
 import { isDcPort, type MotorCommand } from '../protocol';
+import type { Account } from './ledger';
+import type { ChannelEvent } from './types';
 
-export interface MotorRecord {
-  lastSent(port: Port): number | undefined;
-  /** A zero for each DC motor that was given a speed and is not known to have stopped since. */
-  zeros(): MotorCommand[];
-  sent(command: MotorCommand): void;
-  /** Whether this is the zero on which a turning motor's stop depends. */
-  isAwaitedZero(command: MotorCommand): boolean;
-  confirmed(command: MotorCommand): void;
+/** How often one value is sent without being confirmed. Noise seldom spoils so many in a row. */
+const MOST_TRIES = 4;
+/** Firmware may take a longer silence for a lost app. */
+export const KEEP_ALIVE_MS = 1000;
+/** A speed that changes this soon need not be kept alive. */
+const SOON_MS = 250;
+/** On a full link a servo in doubt waits this long, since its next sample would serve as well. */
+const SERVO_PATIENCE_MS = 400;
+
+type SpeedOf = (port: Port, inMs?: number) => number | undefined;
+
+interface Wanted extends MotorCommand {
+  sentAt: number;
+  tries: number;
+  /** Since when the robot may hold some other value. */
+  doubtedAt: number | null;
 }
 
-/** What this connection has told each motor. */
-export function createMotorRecord(): MotorRecord {
-  const values = new Map<Port, number>();
-  const turning = new Set<Port>();
-  const isAwaitedZero = ({ port, value }: MotorCommand) =>
-    value === 0 && values.get(port) === 0 && turning.has(port);
+export type MotorRecord = ReturnType<typeof createMotorRecord>;
+
+/** The value that each motor is meant to have, and whether the robot has confirmed it. */
+export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) => void) {
+  const wanted = new Map<Port, Wanted>();
+  /** ERR replies in a row, within this motion. */
+  const refusals = new Map<Port, number>();
+
+  const mayRetry = ({ doubtedAt, tries }: Wanted, patienceMs = 0) =>
+    doubtedAt !== null && clock.now() - doubtedAt >= patienceMs && tries < MOST_TRIES;
+
+  const speeds = () => [...wanted.values()].filter(({ port }) => isDcPort(port));
+  /** A new speed must not wait behind one that is only kept alive. */
+  const isChanging = (speedOf: SpeedOf) =>
+    speeds().some(({ port, value }) => value !== speedOf(port));
+
+  function isSpeedDue(motor: Wanted, speedOf: SpeedOf): boolean {
+    const { port, value, sentAt } = motor;
+    const isOld = value !== 0 && clock.now() - sentAt >= KEEP_ALIVE_MS;
+    const isDue =
+      mayRetry(motor) || (isOld && value === speedOf(port, SOON_MS) && !isChanging(speedOf));
+    return isDue && value === speedOf(port);
+  }
+
+  function doubt(motors: Iterable<Wanted | undefined>) {
+    for (const motor of motors) if (motor) motor.doubtedAt ??= clock.now();
+  }
+
+  function accepted({ port, value }: MotorCommand, isMoving: boolean) {
+    const motor = wanted.get(port);
+    // After the motion the tries run out, or a poor link could keep the motors in doubt for ever.
+    if (motor?.value === value && isMoving) motor.tries = 0;
+    // A robot that refuses every speed may still take a zero.
+    if (isDcPort(port) && value === 0) return;
+    if (!refusals.has(port)) onEvent({ type: 'accepted', port });
+    refusals.set(port, 0);
+  }
+
+  function refused({ port }: MotorCommand) {
+    const count = (refusals.get(port) ?? 0) + 1;
+    refusals.set(port, count);
+    // The first may come from a controller that has restarted. More are about this port alone.
+    doubt(count === 1 ? wanted.values() : [wanted.get(port)]);
+    if (count === MOST_TRIES) onEvent({ type: 'refused', port });
+  }
 
   return {
-    lastSent: (port) => values.get(port),
-    zeros: () => [...turning].map((port) => ({ port, value: 0 })),
-    sent({ port, value }) {
-      values.set(port, value);
-      if (isDcPort(port) && value !== 0) turning.add(port);
+    sent({ port, value }: MotorCommand) {
+      const before = wanted.get(port);
+      const tries = before?.value === value ? before.tries + 1 : 1;
+      wanted.set(port, { port, value, sentAt: clock.now(), tries, doubtedAt: null });
     },
-    isAwaitedZero,
-    confirmed(command) {
-      if (isAwaitedZero(command)) turning.delete(command.port);
+
+    learn({ lines, complete }: Account, isMoving: boolean) {
+      if (!complete) return doubt(wanted.values());
+      for (const { command, reply } of lines) {
+        const isRefused = reply?.type === 'error';
+        if (typeof command === 'string') doubt(isRefused ? wanted.values() : []);
+        else if (isRefused) refused(command);
+        else accepted(command, isMoving);
+      }
     },
+
+    /** Values to send again, speeds first. A speed that the motion has left behind is not one. */
+    repeats(speedOf: SpeedOf, linkIsIdle: boolean): MotorCommand[] {
+      const isDue = (motor: Wanted) =>
+        isDcPort(motor.port)
+          ? isSpeedDue(motor, speedOf)
+          : mayRetry(motor, linkIsIdle ? 0 : SERVO_PATIENCE_MS);
+      const rank = (motor: Wanted) => (isDcPort(motor.port) && mayRetry(motor) ? 0 : 1);
+      return [...wanted.values()]
+        .filter(isDue)
+        .sort((a, b) => rank(a) - rank(b) || a.sentAt - b.sentAt);
+    },
+
+    /** Whether this value has had all its tries in vain. */
+    hasGivenUp({ port, value }: MotorCommand) {
+      const motor = wanted.get(port);
+      return motor?.value === value && motor.doubtedAt !== null && !mayRetry(motor);
+    },
+
+    beginMotion: () => refusals.clear(),
+    forgetAll: () => wanted.clear(),
+    forgetSpeeds: () => speeds().forEach(({ port }) => wanted.delete(port)),
   };
 }

@@ -1,94 +1,109 @@
-import type { Clock } from '@/lib/clock';
-import { countFitting, lineOf } from '../protocol';
-import { createLinkMeter, type LinkSpeed } from './linkMeter';
-import { createReceiveBuffer } from './receiveBuffer';
-import { createReplyQueue, type Outgoing } from './replyQueue';
+import type { Cancel, Clock } from '@/lib/clock';
+import { RECEIVE_BUFFER_BYTES, WRITE_BYTES } from '@/lib/kit';
+import { lineOf, type Command, type Reply } from '../protocol';
+import { createLedger, type Account } from './ledger';
+import { createLinkMeter, type LinkTimes } from './linkMeter';
 import { createWriter } from './writer';
+import { createWriteSize } from './writeSize';
+
+const STOP_BYTES = lineOf('STOP').length;
+/** Kept free in the robot's buffer, for STOP and for asking after a reply that is late. */
+const RESERVED_BYTES = STOP_BYTES + 3 * lineOf('HELLO').length;
+/** A lost line shows only when the writes pause and the replies are counted, so they do this often. */
+const COUNT_EVERY_MS = 750;
+
+export interface LinkSpeed extends LinkTimes {
+  readonly linesPerWrite: number;
+}
 
 interface OutboxOptions {
   clock: Clock;
   write(text: string): Promise<void>;
-  /** Asked for one write's worth of lines whenever there is room and nothing waits. */
-  pull(): Outgoing[];
-  onWrite(lines: readonly Outgoing[]): void;
+  onWritten(commands: readonly Command[], written: boolean): void;
+  onTimeout(): void;
+  onAccount(account: Account): void;
+  /** Follows each of those, and whatever else may have made room for a write. */
+  onChange(): void;
   onBroken(): void;
 }
 
-export interface Outbox {
-  /** These lines go before any that are pulled. */
-  send(lines: readonly Outgoing[]): void;
-  /** Drops what waits, and gives up on the write in flight should it be rejected. */
-  clear(): void;
-  /** Starts the next write, if the link has room for one. */
-  flush(): void;
-  answered(accepted: boolean): void;
-  speed(): LinkSpeed;
-  close(): void;
-}
-
-/** Decides when the next write may start, and pairs replies with the lines written. */
-export function createOutbox({ clock, write, pull, onWrite, onBroken }: OutboxOptions): Outbox {
-  const writer = createWriter(write, clock, onBroken);
-  const buffer = createReceiveBuffer(clock, flush);
-  const replies = createReplyQueue(clock);
+/** Writes lines, waits for their replies, and knows when the robot has room for more. */
+export function createOutbox(options: OutboxOptions) {
+  const { clock, onChange } = options;
+  const ledger = createLedger(clock);
   const meter = createLinkMeter(clock);
-  let waiting: Outgoing[] = [];
-  let retryIfRejected: readonly Outgoing[] = [];
-  let closed = false;
+  const size = createWriteSize(() => meter.times().roundTripMs);
+  const writer = createWriter({ ...options, onDone, onRested: onChange });
+  let inFlight: readonly Command[] = [];
+  let cancelLimit: Cancel | undefined;
 
-  function nextLines(): Outgoing[] {
-    if (waiting[0]?.command === 'STOP') return waiting.splice(0, buffer.fitsStop() ? 1 : 0);
-    if (!buffer.fitsWrite()) return [];
-    meter.readyAgain();
-    if (waiting.length === 0) return pull();
-    return waiting.splice(0, countFitting(waiting.map(({ command }) => command)));
+  const isAwaiting = () => ledger.awaitedBytes() > 0;
+
+  function onDone(written: boolean) {
+    // A rejected write may have reached the robot all the same, so its lines stay on record.
+    if (!written) ledger.stopAwaiting();
+    options.onWritten(inFlight, written);
+    update();
   }
 
-  function flush() {
-    if (closed || writer.isBusy()) return;
-    const lines = nextLines();
-    if (lines.length === 0) return;
-
-    const texts = lines.map(({ command }) => lineOf(command));
-    // HELLO gets the handshake or nothing, never an OK.
-    const answerable = lines.filter(({ command }) => command !== 'HELLO');
-    const writeEnded = replies.expect(answerable);
-    buffer.writeStarted(answerable.map(({ command }) => lineOf(command)));
-    meter.wrote();
-    retryIfRejected = lines;
-    onWrite(lines);
-    writer.write(texts.join(''), (written) => {
-      writeEnded(written);
-      buffer.writeEnded();
-      if (written) for (const line of lines) line.onWritten?.();
-      else waiting.unshift(...retryIfRejected);
-      flush();
-    });
+  function timeOut() {
+    ledger.stopAwaiting();
+    meter.timedOut();
+    options.onTimeout();
+    update();
   }
+
+  function update() {
+    cancelLimit?.();
+    if (isAwaiting() && !writer.isWriting())
+      cancelLimit = clock.after(meter.replyLimitMs(), timeOut);
+    const account = ledger.settle();
+    if (account) {
+      size.learn(account);
+      options.onAccount(account);
+    }
+    onChange();
+  }
+
+  const mayOverlap = () =>
+    size.lines() > 1 &&
+    ledger.isInStep() &&
+    !ledger.awaits('HELLO') &&
+    ledger.awaitedBytes() + WRITE_BYTES + RESERVED_BYTES <= RECEIVE_BUFFER_BYTES &&
+    ledger.unaccountedMs() < COUNT_EVERY_MS;
 
   return {
-    send(lines) {
-      waiting.push(...lines);
-      flush();
+    isAwaiting,
+    awaitsStop: () => ledger.awaits('STOP'),
+    isInStep: ledger.isInStep,
+    replyLimitMs: meter.replyLimitMs,
+    takeTrial: size.take,
+    speed: (): LinkSpeed => ({ ...meter.times(), linesPerWrite: size.lines() }),
+    /** STOP waits for no reply. */
+    hasRoomForStop: () =>
+      writer.isReadyIfUrgent() && ledger.awaitedBytes() + STOP_BYTES <= RECEIVE_BUFFER_BYTES,
+    hasRoom() {
+      const hasRoom = writer.isReady() && (!isAwaiting() || mayOverlap());
+      if (hasRoom) meter.readyAgain();
+      return hasRoom;
     },
-    clear() {
-      waiting = [];
-      retryIfRejected = [];
+    write(commands: readonly Command[]) {
+      cancelLimit?.();
+      inFlight = commands;
+      ledger.add(commands);
+      meter.wrote();
+      writer.write(commands.map(lineOf).join(''));
     },
-    flush,
-    answered(accepted) {
-      const writtenAt = buffer.answered();
-      if (writtenAt !== undefined) meter.answered(writtenAt);
-      const line = replies.match();
-      if (accepted) line?.onAccepted?.();
-      else line?.onRefused?.();
-      flush();
+    hear(reply: Reply) {
+      const line = ledger.credit(reply);
+      if (!line) return;
+      meter.answered(line.writtenAt);
+      update();
     },
-    speed: meter.speed,
     close() {
-      closed = true;
       writer.close();
-      buffer.close();
+      ledger.stopAwaiting();
+      cancelLimit?.();
     },
   };
 }

@@ -1,43 +1,53 @@
 import type { Cancel, Clock } from '@/lib/clock';
-import type { MotorCommand } from '../protocol';
 
-const CHECK_MS = 1000;
-const CHECKS_UNTIL_SILENT = 3;
+const SILENT_AFTER_MS = 3000;
+/** A slow robot is given as many chances as a quick one. */
+const SILENT_AFTER_REPLY_LIMITS = 4;
+/** The pause between two HELLOs is this share of the silence so far, and at most this long. */
+const ASKING = { share: 1 / 4, mostPauseMs: 5000 };
 
-export interface SilenceWatch {
-  sent(commands: readonly MotorCommand[]): void;
-  reset(): void;
+interface SilenceOptions {
+  clock: Clock;
+  replyLimitMs(): number;
+  onSilent(): void;
+  onMayAsk(): void;
 }
 
-/**
- * Notices a robot that answers nothing for 3 s. A motion with nothing more to say has its last
- * write repeated meanwhile, so that one lost reply is not taken for a flat battery.
- */
-export function createSilenceWatch(
-  clock: Clock,
-  repeat: (commands: readonly MotorCommand[]) => void,
-  onSilent: () => void,
-): SilenceWatch {
-  let lastWrite: readonly MotorCommand[] = [];
-  let cancelCheck: Cancel | undefined;
+/** Notices a robot that answers no line for 3 s, and paces the asking after it. */
+export function createSilenceWatch({ clock, replyLimitMs, onSilent, onMayAsk }: SilenceOptions) {
+  let quietSince: number | null = null;
+  let cancelLimit: Cancel | undefined;
+  let cancelPause: Cancel | undefined;
 
-  function scheduleCheck(count: number) {
-    const writeBefore = lastWrite;
-    cancelCheck = clock.after(CHECK_MS, () => {
-      if (count === CHECKS_UNTIL_SILENT) return onSilent();
-      scheduleCheck(count + 1);
-      if (lastWrite === writeBefore) repeat(lastWrite);
-    });
+  function endPause() {
+    cancelPause?.();
+    cancelPause = undefined;
   }
 
   return {
-    sent(commands) {
-      lastWrite = commands;
-      if (!cancelCheck) scheduleCheck(1);
+    /** A line was written that should get an OK. */
+    expect() {
+      if (quietSince !== null) return;
+      quietSince = clock.now();
+      const limitMs = Math.max(SILENT_AFTER_MS, SILENT_AFTER_REPLY_LIMITS * replyLimitMs());
+      cancelLimit = clock.after(limitMs, onSilent);
     },
+    /** A controller that is only busy must not have its buffer filled with HELLOs. */
+    pauseAsking() {
+      endPause();
+      if (quietSince === null) return;
+      const pauseMs = (clock.now() - quietSince - 2 * replyLimitMs()) * ASKING.share;
+      if (pauseMs <= 0) return;
+      cancelPause = clock.after(Math.min(pauseMs, ASKING.mostPauseMs), () => {
+        endPause();
+        onMayAsk();
+      });
+    },
+    mayAsk: () => !cancelPause,
     reset() {
-      cancelCheck?.();
-      cancelCheck = undefined;
+      quietSince = null;
+      cancelLimit?.();
+      endPause();
     },
   };
 }

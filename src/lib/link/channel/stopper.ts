@@ -1,78 +1,96 @@
-import type { Cancel, Clock } from '@/lib/clock';
 import type { Command, MotorCommand } from '../protocol';
-import type { Outgoing } from './replyQueue';
+import type { Account } from './ledger';
+import type { StopOptions } from './types';
 
-const TRIES = 3;
-const RETRY_MS = 300;
+/** After this many STOPs with no word from the robot, the student is told. */
+const UNANSWERED_TRIES = 3;
+/** With a robot that does answer, but never so that STOP is known to have arrived. */
+const MOST_TRIES = 12;
 
-interface StopperOptions {
-  clock: Clock;
-  send(lines: Outgoing[]): void;
-  /** False once a new motion runs, which another STOP would spoil. */
-  mayRetry(): boolean;
-  onOutcome(delivered: boolean): void;
+interface Stop extends StopOptions {
+  /** Those that are yet to be written. */
+  zeros: MotorCommand[];
+  /** The next write is STOP, whatever is unanswered. */
+  urgent: boolean;
 }
 
-export interface Stopper {
-  /** Stops that overlap share the outcome of the latest. */
-  stop(zeros: readonly MotorCommand[]): Promise<boolean>;
-  close(): void;
-}
-
-/** Sends STOP and the zeros after it, and repeats STOP until the robot has answered. */
-export function createStopper({ clock, send, mayRetry, onOutcome }: StopperOptions): Stopper {
+/**
+ * Brings the robot to a stop that it has confirmed. The last line is always STOP, since a damaged
+ * zero can be accepted as a speed.
+ */
+export function createStopper(onOutcome: (delivered: boolean) => void) {
+  let stop: (Stop & { tries: number; unanswered: number; reported: boolean }) | null = null;
   let callers: ((delivered: boolean) => void)[] = [];
-  let round = 0;
-  let cancelRetry: Cancel | undefined;
 
-  function endRound() {
-    round++;
-    cancelRetry?.();
-  }
-
-  function settle(delivered: boolean) {
-    endRound();
+  function answerCallers(delivered: boolean) {
     for (const resolve of callers) resolve(delivered);
     callers = [];
   }
 
   function report(delivered: boolean) {
-    settle(delivered);
+    answerCallers(delivered);
     onOutcome(delivered);
   }
 
-  function awaitAnswer(triesLeft: number) {
-    cancelRetry = clock.after(RETRY_MS, () => {
-      if (triesLeft === 0) report(false);
-      else if (mayRetry()) attempt(['STOP'], triesLeft - 1);
-      else awaitAnswer(triesLeft - 1);
-    });
-  }
-
-  function attempt(commands: readonly Command[], triesLeft: number) {
-    const ownRound = round;
-    let unaccepted = commands.length;
-    send(
-      commands.map((command) => ({
-        command,
-        onWritten() {
-          if (round === ownRound && command === 'STOP') awaitAnswer(triesLeft);
-        },
-        // Every line has to be accepted: one OK alone could be a zero's, with STOP lost.
-        onAccepted() {
-          if (round === ownRound && --unaccepted === 0) report(true);
-        },
-      })),
-    );
-  }
-
   return {
-    stop: (zeros) =>
-      new Promise((resolve) => {
-        endRound();
-        callers.push(resolve);
-        attempt(['STOP', ...zeros], TRIES - 1);
-      }),
-    close: () => settle(false),
+    isStopping: () => stop !== null,
+    isUrgent: () => stop?.urgent ?? false,
+
+    /** Stops that overlap share the outcome of the latest. */
+    begin(next: Stop): Promise<boolean> {
+      stop = { ...next, tries: 0, unanswered: 0, reported: false };
+      return new Promise((resolve) => callers.push(resolve));
+    },
+
+    /** The zeros, and once they are answered the closing STOP. */
+    take(mostLines: number, isAwaiting: boolean): Command[] {
+      if (stop?.zeros.length) return stop.zeros.splice(0, mostLines);
+      return isAwaiting ? [] : ['STOP'];
+    },
+
+    writingStop() {
+      if (!stop) return;
+      stop.urgent = false;
+      stop.unanswered++;
+    },
+
+    wroteStop(isUnanswered: boolean) {
+      if (stop && ++stop.tries < UNANSWERED_TRIES) stop.urgent ||= stop.hurried && isUnanswered;
+    },
+
+    stopRejected() {
+      if (!stop) return;
+      stop.urgent = true;
+      stop.unanswered = Math.max(0, stop.unanswered - 1);
+    },
+
+    /** The stop stays open after the report, so a robot that comes back is stopped after all. */
+    timedOut() {
+      if (!stop || stop.reported) return;
+      stop.urgent = stop.unanswered < UNANSWERED_TRIES && stop.tries < MOST_TRIES;
+      stop.reported = !stop.urgent;
+      if (stop.reported) report(false);
+    },
+
+    heard() {
+      if (!stop) return;
+      stop.urgent ||= stop.reported && stop.unanswered >= UNANSWERED_TRIES;
+      stop.unanswered = 0;
+    },
+
+    learn({ lines, complete }: Account) {
+      if (!stop || stop.urgent) return;
+      const last = lines.findLast(({ command }) => command !== 'HELLO');
+      const confirmed = complete && last?.command === 'STOP' && last.reply?.type === 'ok';
+      const delivered = confirmed && stop.zeros.length === 0;
+      if (!delivered && stop.tries < MOST_TRIES) return;
+      stop = null;
+      report(delivered);
+    },
+
+    close() {
+      stop = null;
+      answerCallers(false);
+    },
   };
 }
