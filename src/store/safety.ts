@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { onUncaughtError } from '@/lib/crash/uncaughtErrors';
 import { onPageUnload } from '@/lib/storage/pageUnload';
 import { player } from './playback';
@@ -6,28 +6,33 @@ import { crashReporter, storage } from './storage';
 
 /** Stops the robot and saves whenever the student can no longer do so. Returns how to stop watching. */
 export function watchExits(): () => void {
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') stopAndSave();
-  });
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => state !== 'active' && stopAndSave()),
+    // The notification shade covers Emergency stop with no change of state.
+    ...(Platform.OS === 'android' ? [AppState.addEventListener('blur', stopAndSave)] : []),
+  ];
   const unsubscribers = [
-    () => appState.remove(),
-    onUncaughtError(surviveError),
-    // A closing page may drop a write, and the browser's question gives it time to land.
+    () => subscriptions.forEach((subscription) => subscription.remove()),
+    onUncaughtError(stopAndReport),
+    // A closing page waits for no write, and the browser's question gives them time to land.
     onPageUnload(() => {
-      stopAndSave();
-      return storage.isBusy();
+      const wasMoving = player.mayBeMoving();
+      void stopAndSave();
+      return wasMoving || storage.isBusy();
     }),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
-export function surviveError(error: unknown) {
-  stopAndSave();
+export const surviveError = (error: unknown) => void stopAndReport(error);
+
+async function stopAndReport(error: unknown) {
+  const done = stopAndSave();
   crashReporter.report(error);
+  await done;
 }
 
-/** Uses no timer: those freeze once the app is in the background. */
+/** Relies on no timer: those freeze once the app is in the background. */
 function stopAndSave() {
-  player.interrupt();
-  void storage.flush();
+  return Promise.allSettled([player.interrupt({ hurried: true }), storage.flush()]);
 }

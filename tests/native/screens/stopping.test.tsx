@@ -1,4 +1,13 @@
-import { happen, isKeptAwake, launch, setAppState, storedFile, wait } from './device';
+import {
+  happen,
+  isKeptAwake,
+  launch,
+  on,
+  pullDownShade,
+  setAppState,
+  storedFile,
+  wait,
+} from './device';
 import { en } from '@/i18n/strings';
 import { motor, project } from '../../support/projects';
 import {
@@ -28,7 +37,7 @@ async function driving() {
 
 async function expectStopped(robot) {
   await wait(500);
-  expect(robot.lines).toEqual(['STOP', 'D,M1,0']);
+  expect(robot.lines).toEqual(['STOP', 'D,M1,0', 'STOP']);
 }
 
 describe('Emergency stop', () => {
@@ -100,7 +109,7 @@ test('Loop leaves playback running, and takes effect at once', async () => {
 
   await press('loop');
   await wait(500);
-  expect(robot.lines.slice(3)).toEqual(['D,M1,0']);
+  expect(robot.lines.slice(3)).toEqual(['D,M1,0', 'STOP']);
 });
 
 test('a sheet that only looks at a frame leaves playback running', async () => {
@@ -125,6 +134,35 @@ test.each(['inactive', 'background'])('going %s stops and saves with no timer', 
 
   await setAppState('active');
   await expectStopped(robot);
+});
+
+test('a STOP that is rejected as the app leaves the foreground needs no timer', async () => {
+  const robot = await driving();
+  robot.fail('write', 3);
+  await setAppState('background');
+  expect([...robot.turning]).toEqual([]);
+});
+
+on('android')('the notification shade stops the robot', async () => {
+  const robot = await driving();
+  await pullDownShade();
+  await expectStopped(robot);
+});
+
+test.each([
+  ['once the robot has stopped', (release) => happen(release), []],
+  ['even if STOP never gets out', () => wait(1500), ['M1']],
+])('a fatal error ends the app %s', async (_name, letPass, turningAtDeath) => {
+  const deaths = [];
+  ErrorUtils.setGlobalHandler(() => deaths.push([...robot.turning]));
+  const robot = await driving();
+  const release = robot.hang('write');
+  await wait(50);
+
+  await happen(() => ErrorUtils.getGlobalHandler()(new Error('Fatal'), true));
+  expect(deaths).toEqual([]);
+  await letPass(release);
+  expect(deaths).toEqual([turningAtDeath]);
 });
 
 test('a link lost with a wheel turning says to switch the robot off', async () => {
