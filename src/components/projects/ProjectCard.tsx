@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,13 @@ import { isUnopened, type StoredProject, type UnopenedProject } from '@/lib/stor
 import { space, TARGET } from '@/theme/metrics';
 import { shownName } from './shownName';
 
-export function ProjectCard({ project }: { project: StoredProject }) {
+interface Props<Shown> {
+  project: Shown;
+  /** The device's, for dates. The list asks for it once, since asking is slow. */
+  region: string | null;
+}
+
+export function ProjectCard({ project, region }: Props<StoredProject>) {
   const { t } = useTranslation();
   const name = shownName(t, project);
   return (
@@ -24,7 +29,7 @@ export function ProjectCard({ project }: { project: StoredProject }) {
       {isUnopened(project) ? (
         <Unopened name={name} project={project} />
       ) : (
-        <Openable name={name} project={project} />
+        <Openable name={name} project={project} region={region} />
       )}
       <Button
         testID="project-menu"
@@ -39,12 +44,11 @@ export function ProjectCard({ project }: { project: StoredProject }) {
   );
 }
 
-function Openable({ name, project }: { name: string; project: Project }) {
+function Openable({ name, project, region }: Props<Project> & { name: string }) {
   const { t, i18n } = useTranslation();
-  const [{ regionCode }] = useLocales();
   const motors = t('projects.motors', { count: project.motors.length });
   const frames = t('projects.frames', { count: project.frames.length });
-  const when = formatDateTime(project.updatedAt, i18n.language, regionCode);
+  const when = formatDateTime(project.updatedAt, i18n.language, region);
   const edited = t('projects.edited', { when });
   return (
     <Touch

@@ -1,9 +1,11 @@
+import { useLocales } from 'expo-localization';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/routing/SheetHost';
 import { EmptyState } from '@/components/ui/text/EmptyState';
+import type { StoredProject } from '@/lib/storage/projectFolder';
 import { useProjectsStore } from '@/store/projects';
 import { useSharingStore } from '@/store/sharing';
 import { space, useWindowShape } from '@/theme/metrics';
@@ -17,9 +19,10 @@ export function ProjectListScreen() {
   const { t } = useTranslation();
   const { width, gutter, panelScale } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
+  const [{ regionCode }] = useLocales();
   const { projects, unopened, unlisted } = useProjectsStore();
   const report = useSharingStore((state) => state.report);
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<StoredProject>>(null);
   const cards = [...projects, ...unopened];
   const noProjects = cards.length === 0 && !unlisted;
   const columns = Math.max(1, Math.floor(width / (CARD_MIN_WIDTH * panelScale)));
@@ -41,7 +44,7 @@ export function ProjectListScreen() {
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <ProjectCard project={item} />
+            <ProjectCard project={item} region={regionCode} />
           </View>
         )}
         contentContainerStyle={[
