@@ -19,9 +19,10 @@ const appStateListeners = new Set();
 const wakeLocks = new Set();
 let languages = [];
 
-AppState.addEventListener = (_type, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => appStateListeners.delete(listener) };
+AppState.addEventListener = (type, listener) => {
+  const entry = { type, listener };
+  appStateListeners.add(entry);
+  return { remove: () => appStateListeners.delete(entry) };
 };
 Object.assign(keepAwakeModule, {
   activate: async (tag) => void wakeLocks.add(tag),
@@ -71,9 +72,17 @@ export async function forceQuitAndReopen() {
 }
 
 /** Runs no timer, since those freeze when the app leaves the foreground. */
-export async function setAppState(state: 'active' | 'inactive' | 'background') {
-  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+async function tellApp(event: 'change' | 'blur', state?: string) {
+  await act(async () => {
+    for (const { type, listener } of appStateListeners) if (type === event) listener(state);
+  });
 }
+
+export const setAppState = (state: 'active' | 'inactive' | 'background') =>
+  tellApp('change', state);
+
+/** Android's notification shade takes the focus, and leaves the app active. */
+export const pullDownShade = () => tellApp('blur');
 
 export const pressAndroidBack = () => happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
