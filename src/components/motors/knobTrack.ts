@@ -1,5 +1,5 @@
-import { ANGLE, rangeOf, SPEED, type Motor } from '@/lib/project/model';
-import { fitToRange } from '@/lib/range';
+import { ANGLE, SPEED, type Motor } from '@/lib/project/model';
+import { clamp, fitToRange } from '@/lib/range';
 import type { TileSize } from './tileGrid';
 
 /** A track this short cannot tell single speeds apart, and in fives 0 is easy to find. */
@@ -36,7 +36,7 @@ export function knobPoint({ centre, radius }: KnobTrack, motor: Motor, value: nu
   return { x: centre.x - radius * Math.cos(radians), y: centre.y - radius * Math.sin(radians) };
 }
 
-/** The value of a knob that has been pulled to `point` from the value `before`. */
+/** The value of a knob that has been pulled to `point` from `before`. An angle is unrounded. */
 export function valueAtPoint(track: KnobTrack, motor: Motor, point: Point, before: number): number {
   const [right, up] = [point.x - track.centre.x, track.centre.y - point.y];
   if (motor.type === 'dc') {
@@ -45,5 +45,7 @@ export function valueAtPoint(track: KnobTrack, motor: Motor, point: Point, befor
   let angle = (Math.atan2(up, -right) * ANGLE.max) / Math.PI;
   // Under the pivot the knob stays at the end where it left the arc, or the arm would swing across.
   if (up < 0) angle = before < (motor.minAngle + motor.maxAngle) / 2 ? ANGLE.min : ANGLE.max;
-  return fitToRange(Math.hypot(right, up) < PIVOT_REACH ? before : angle, rangeOf(motor));
+  return Math.hypot(right, up) < PIVOT_REACH
+    ? before
+    : clamp(angle, motor.minAngle, motor.maxAngle);
 }
