@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/components/ui/text/useAnnouncement';
 import type { LastPose } from '@/lib/editor/heldAngle';
-import { connection, practiceRobot, useConnected } from '@/store/connection';
+import { startPractising, useConnected } from '@/store/connection';
 import { useEditorStore } from '@/store/editor';
 import { usePlaybackStore } from '@/store/playback';
 import { usePlayhead } from '@/store/playhead';
@@ -93,12 +93,6 @@ function AlsoChangeButton({ index, heldCount }: LastPose) {
       onPress={changeHeldFrames}
     />
   );
-}
-
-/** From here it must simply work, whatever fault was last tried on the Connect screen. */
-function startPractising() {
-  practiceRobot.setSilent(false);
-  void connection.connectPractice();
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,12 @@
 import { layOutTiles, type TileGrid } from '@/components/motors/tileGrid';
-import { ADD_WIDTH, bandHeight, CARD_FOOT, type StripSize } from '@/components/timeline/stripSize';
+import {
+  ADD_WIDTH,
+  bandHeight,
+  CARD_FOOT,
+  STRIP_MARGIN,
+  type StripSize,
+} from '@/components/timeline/stripSize';
+import { clamp } from '@/lib/range';
 import { space, TARGET } from '@/theme/sizes';
 
 /** The part of the window that the editor has. */
@@ -29,7 +36,7 @@ const FEWEST_LANES_SHOWN = 3;
 const MOTORS_SHARE_SIDEWAYS = 0.42;
 const NAMES_WIDTH = { tablet: 96, phone: 74 };
 const CARD_WIDTH = { usual: 100, narrow: 64 };
-const CARDS_ON_A_TABLET = 8;
+const CARDS_ON_A_TABLET = 12;
 const WIDE = 990;
 const LINE = 20;
 const BORDER = 1;
@@ -47,8 +54,10 @@ export function sizeEditor(room: Room, motorCount: number, hasGroups: boolean): 
 
   const namesWidth = Math.round(NAMES_WIDTH[tablet ? 'tablet' : 'phone'] * panelScale);
   const viewWidth = timelineWidth - frame - namesWidth - ADD_WIDTH;
-  const narrow = tablet && viewWidth < CARDS_ON_A_TABLET * CARD_WIDTH.usual * panelScale;
-  const leastCardWidth = Math.round(CARD_WIDTH[narrow ? 'narrow' : 'usual'] * panelScale);
+  const usualWidth = Math.round(CARD_WIDTH.usual * panelScale);
+  const shared = tablet ? (viewWidth - 2 * STRIP_MARGIN) / CARDS_ON_A_TABLET : usualWidth;
+  const leastCardWidth = Math.floor(clamp(shared, CARD_WIDTH.narrow * panelScale, usualWidth));
+  const narrow = leastCardWidth < usualWidth;
   const headerHeight = Math.round((narrow ? 3 : 2) * LINE * panelScale) + space.xs;
 
   const hintHeight = Math.max(TARGET, (tablet ? 2 : 3) * LINE * panelScale);
