@@ -61,19 +61,15 @@ function TempoButtons({ range }: RangeSheetProps) {
   return (
     <View style={styles.tempo}>
       <Row>
-        <Button
-          icon="slower"
-          label={t('range.slower')}
-          onPress={() => ranges.changeTempo('slower')}
-        />
-        <Text bold tabular style={styles.length}>
-          {length}
-        </Text>
-        <Button
-          icon="faster"
-          label={t('range.faster')}
-          onPress={() => ranges.changeTempo('faster')}
-        />
+        {(['slower', 'faster'] as const).map((tempo) => (
+          <Button
+            key={tempo}
+            icon={tempo}
+            label={t(`range.${tempo}`)}
+            onPress={() => ranges.changeTempo(tempo)}
+            style={styles.half}
+          />
+        ))}
       </Row>
       <Text
         role="status"
@@ -81,7 +77,7 @@ function TempoButtons({ range }: RangeSheetProps) {
         color={refusal ? 'warningText' : 'secondary'}
         style={{ minHeight: lines * textSizes.small.lineHeight * fontScale }}
       >
-        {refusal ?? t('range.tempoHint')}
+        {refusal ?? t('range.tempoHint', { length })}
       </Text>
     </View>
   );
@@ -89,5 +85,5 @@ function TempoButtons({ range }: RangeSheetProps) {
 
 const styles = StyleSheet.create({
   tempo: { gap: space.xs, marginBottom: -space.md },
-  length: { flex: 1, textAlign: 'center' },
+  half: { flex: 1 },
 });

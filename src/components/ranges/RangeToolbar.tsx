@@ -24,14 +24,15 @@ import { space, useWindowShape } from '@/theme/metrics';
 import { rangeTitle } from './groupText';
 import { useRangeLength } from './useRangeLength';
 
-/** The window widths, at the usual text size, from which more words and then all the tools fit. */
+/** The window widths, at the usual text size, from which more and more fits in the row. */
+const MEDIUM = 730;
 const WIDE = 1000;
 const WIDEST = 1240;
 
 function useRoom() {
   const { tablet, width, panelScale } = useWindowShape();
   const room = tablet ? width / panelScale : 0;
-  return { tablet, wide: room >= WIDE, widest: room >= WIDEST };
+  return { tablet, medium: room >= MEDIUM, wide: room >= WIDE, widest: room >= WIDEST };
 }
 
 /** Takes the toolbar's place while frames are being selected. Play and Stop keep their order. */
@@ -86,12 +87,14 @@ function EndButton() {
   );
 }
 
+/** Two lines in the height of a button leave no room for larger text. More says the same. */
 function Summary({ range }: { range: FrameRange }) {
   const { t } = useTranslation();
   const { wide } = useRoom();
   const length = useRangeLength(range);
   const title = rangeTitle(t, range);
   const numbers = [...new Set([range.first + 1, range.last + 1])].join('–');
+  const line = { size: 'small', numberOfLines: 1, allowFontScaling: false } as const;
   return (
     <View
       testID="range-summary"
@@ -100,10 +103,10 @@ function Summary({ range }: { range: FrameRange }) {
       aria-live="polite"
       aria-label={`${title}, ${length}`}
     >
-      <Text size="small" bold numberOfLines={1}>
+      <Text {...line} bold>
         {wide ? title : numbers}
       </Text>
-      <Text size="small" color="secondary" tabular numberOfLines={1}>
+      <Text {...line} color="secondary">
         {length}
       </Text>
     </View>
@@ -113,7 +116,7 @@ function Summary({ range }: { range: FrameRange }) {
 /** As many tools as fit in the row. More has the rest. */
 function Tools() {
   const { t } = useTranslation();
-  const { tablet, wide, widest } = useRoom();
+  const { tablet, medium, wide, widest } = useRoom();
   const projectId = useEditorStore((state) => state.projectId);
   const opening = (sheet: 'repeat' | 'turn-steadily' | 'range-options') => () =>
     router.navigate(`/project/${projectId}/${sheet}`);
@@ -127,8 +130,10 @@ function Tools() {
         <>
           <Tool testID="slower" label={t('range.slower')} onPress={() => changeTempo('slower')} />
           <Tool testID="faster" label={t('range.faster')} onPress={() => changeTempo('faster')} />
-          <Tool testID="add-backwards" label={t('range.backwards')} onPress={addBackwards} />
         </>
+      )}
+      {medium && (
+        <Tool testID="add-backwards" label={t('range.backwards')} onPress={addBackwards} />
       )}
       {widest && (
         <>
@@ -152,11 +157,13 @@ function Tools() {
 }
 
 function Tool(props: ComponentProps<typeof Button>) {
-  return <Button {...props} style={styles.snug} />;
+  const { tablet } = useRoom();
+  return <Button {...props} style={tablet ? styles.snug : styles.slim} />;
 }
 
 const styles = StyleSheet.create({
   tight: { gap: space.xs },
   snug: { paddingHorizontal: 10 },
+  slim: { paddingHorizontal: space.xs },
   summary: { flex: 1 },
 });

@@ -27,8 +27,3 @@ export function findTooFast(timeline: Timeline, index: number, loop: boolean): T
   }
   return worst;
 }
-
-/** @deprecated Use `TooFast`. */
-export type Rush = TooFast;
-/** @deprecated Use `findTooFast`. */
-export const findRush = findTooFast;
