@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { RangeRefusal } from '@/lib/editor/rangeCommands';
-import type { TimelineGroup } from '@/lib/motion/timeline';
 import { MAX_FRAMES, type FrameRange, type Group } from '@/lib/project/model';
 
 export function rangeTitle(t: TFunction, { first, last }: FrameRange): string {
@@ -20,10 +19,4 @@ export function groupName(t: TFunction, { name }: Group): string {
 /** "× 4" or, given the pass that is playing, "2 of 4". */
 export function groupCount(t: TFunction, { times }: Group, pass?: number): string {
   return pass ? t('group.pass', { pass, times }) : t('group.times', { times });
-}
-
-/** What a screen reader says of a bracket. */
-export function groupLabel(t: TFunction, group: TimelineGroup): string {
-  const frames = rangeTitle(t, group);
-  return t('group.label', { name: groupName(t, group), frames, count: group.times });
 }

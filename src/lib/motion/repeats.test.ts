@@ -18,11 +18,11 @@ function writtenOut(grouped) {
 }
 
 async function arrivalsOf(played, stepMs, options) {
-  const { player, clock, link } = playbackRig({ stepMs });
+  const { player, clock, board } = await playbackRig({ stepMs });
   const timeline = timelineOf(played);
   player.play(timeline, options);
   await clock.advance(timeline.totalMs * 2 + 100);
-  return link.arrivals;
+  return board.arrivals;
 }
 
 test('a project with groups sends exactly what its frames written out would', async () => {

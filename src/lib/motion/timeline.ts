@@ -123,9 +123,6 @@ export function placeAt(timeline: Timeline, timeMs: number): number {
   return indexOfSpan(timeline.edgesMs, timeMs);
 }
 
-/** @deprecated Use `placeAt`. */
-export const frameIndexAt = placeAt;
-
 /**
  * A motor's angle or speed at the end of `place`, with hold resolved; place -1 gives its value
  * before the first frame. `looped` means that Loop has come round from the last frame.
