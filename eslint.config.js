@@ -72,6 +72,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: ['src/store/newId.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'expo-crypto', message: 'Use newId, which also works on plain HTTP.' },
+      ],
+    },
+  },
+  {
     // A mock's factory, and a module loaded afresh after a restart, cannot be imported.
     files: ['tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
