@@ -4,10 +4,10 @@ import { placeOf } from '@/lib/motion/timeline';
 import { indexOfFrame, valuesFor } from '@/lib/project/frameEdits';
 import { restValue, type Frame, type Motor } from '@/lib/project/model';
 import { hasValidLimits, nextMotor, tidyMotor } from '@/lib/project/motorEdits';
-import { editor, goToPlace, useEditorStore } from './editor';
+import { editor, goToFrame, useEditorStore } from './editor';
 import { addFrame } from './edits';
 import { newId } from './newId';
-import { endMotion, isRunning, player } from './playback';
+import { endMotion, player, usePlaybackStore } from './playback';
 import { finishTyping, useTypingStore } from './typing';
 
 // What a sheet does with the pending edit.
@@ -87,16 +87,6 @@ export function saveDraft() {
   return { ...pending, warning: warning?.frameIndex === undefined ? warning : null };
 }
 
-/** Saves, and leaves the editor on that frame even if nothing in it changed. */
-export function saveAndShowFrame() {
-  const saved = saveDraft();
-  const { project, timeline } = useEditorStore.getState();
-  if (saved?.frame && isEqual(saved.frame, original?.frame) && !isRunning('timeline')) {
-    goToPlace(placeOf(timeline, indexOfFrame(project, saved.frame.id)));
-  }
-  return saved;
-}
-
 /** Saves the frame and drafts its neighbour, which after the last frame is a new one. */
 export function stepFrame(direction: 1 | -1): boolean {
   const saved = saveDraft();
@@ -111,10 +101,12 @@ export function stepFrame(direction: 1 | -1): boolean {
   return true;
 }
 
-/** A motion that a sheet began ends with it. */
+/** A motion that a sheet began ends with it, and the editor stays on the frame last shown. */
 export function endDraft() {
   endMotion('testFrame');
   endMotion('tryMotor');
   useTypingStore.setState(useTypingStore.getInitialState());
   editor.cancel();
+  if (original?.frame && !usePlaybackStore.getState().motion) goToFrame(original.frame.id);
+  original = null;
 }

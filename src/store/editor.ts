@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 import { CLOSED, createEditor, type EditorState } from '@/lib/editor/editor';
 import { groupAt, placeAt, placeOf, startOf, storedAt, type Timeline } from '@/lib/motion/timeline';
-import { indexOfFrame, moveFrame } from '@/lib/project/frameEdits';
-import type { Project } from '@/lib/project/model';
+import { indexOfFrame } from '@/lib/project/frameEdits';
 import { newId } from './newId';
 import { player } from './playback';
 import { playhead, restPlayhead } from './playhead';
@@ -39,6 +38,12 @@ export function goToPlace(place: number) {
   restPlayhead(startOf(timeline, place + 1));
 }
 
+export function goToFrame(frameId: string) {
+  if (useEditorStore.getState().selection.frameId !== frameId) editor.select({ frameId });
+  const state = useEditorStore.getState();
+  restPlayhead(restingTime(state, state.timeline));
+}
+
 function publish(state: EditorState) {
   const before = useEditorStore.getState();
   const edited = state.projectId === before.projectId && state.project !== before.project;
@@ -60,14 +65,3 @@ function restingTime({ project, timeline, selection }: EditorState, before: Time
   const sameGroup = groupAt(before, was.index)?.id === groupAt(timeline, index)?.id;
   return startOf(timeline, placeOf(timeline, index, sameGroup ? was.pass : 1) + 1);
 }
-
-export function edit(change: (project: Project) => Project, frameId: string | null = null) {
-  editor.run(({ project }) => ({ project: change(project), selection: { frameId } }));
-}
-
-export function reorderFrame(frameId: string, toIndex: number) {
-  edit((project) => moveFrame(project, frameId, toIndex), frameId);
-  void storage.flush();
-}
-
-export const travel = stepHistory;

@@ -18,7 +18,7 @@ import { textProblem } from '@/lib/project/typedText';
 import {
   draftFrame,
   hasDraftChanges,
-  saveAndShowFrame,
+  saveDraft,
   setHomePose,
   setNote,
   stepFrame,
@@ -50,7 +50,7 @@ function FrameForm() {
   const [refused, setRefused] = useState(false);
 
   function save() {
-    const saved = saveAndShowFrame();
+    const saved = saveDraft();
     if (!saved) return setRefused(true);
     exit.leave();
     const { warning } = saved;

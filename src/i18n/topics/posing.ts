@@ -3,7 +3,6 @@ import { inEveryLanguage } from '../translation';
 export const posing = inEveryLanguage({
   en: {
     motor: {
-      heading: 'Motors',
       add: 'Add motor',
       edit: 'Edit motor',
       full: 'All {{max}} ports are in use. Remove a motor to add another.',
@@ -38,7 +37,6 @@ export const posing = inEveryLanguage({
       add: 'Add frame',
       full: 'A timeline holds {{max}} frames. Delete one to add another.',
       menu: 'Options for frame {{number}}',
-      more: '+{{amount}} more',
       duration: 'Duration',
       note: 'Note',
       angle: '{{label}} angle',
@@ -70,7 +68,6 @@ export const posing = inEveryLanguage({
   },
   zhHant: {
     motor: {
-      heading: '馬達',
       add: '新增馬達',
       edit: '編輯馬達',
       full: '{{max}} 個連接埠都用完了，要先移除一顆馬達才能新增。',
@@ -105,7 +102,6 @@ export const posing = inEveryLanguage({
       add: '新增影格',
       full: '時間軸最多 {{max}} 個影格，要先刪除一個才能新增。',
       menu: '影格 {{number}} 的選項',
-      more: '還有 {{amount}} 顆',
       duration: '時間長度',
       note: '備註',
       angle: '{{label}}的角度',
@@ -137,7 +133,6 @@ export const posing = inEveryLanguage({
   },
   zhHans: {
     motor: {
-      heading: '电机',
       add: '添加电机',
       edit: '编辑电机',
       full: '{{max}} 个端口都已占用，移除一个电机后才能再添加。',
@@ -172,7 +167,6 @@ export const posing = inEveryLanguage({
       add: '添加帧',
       full: '时间轴最多放 {{max}} 帧，删除一帧后才能再添加。',
       menu: '第 {{number}} 帧的更多操作',
-      more: '还有 {{amount}} 个',
       duration: '时长',
       note: '备注',
       angle: '{{label}}的角度',

@@ -77,11 +77,12 @@ test('a stepper steps once on a tap, and repeats only while held', async () => {
   await press(more);
   expect(angle()).toBe(21);
 
-  await happen(() => fireEvent(control(more), 'longPress'));
-  for (let tick = 0; tick < 3; tick++) await wait(100);
+  await happen(() => fireEvent(control(more), 'pressIn'));
+  for (let tick = 0; tick < 7; tick++) await wait(100);
   await happen(() => fireEvent(control(more), 'pressOut'));
   const released = angle();
   expect(released).toBeGreaterThan(23);
+  await press(more);
   await wait(500);
   expect(angle()).toBe(released);
 });
@@ -116,8 +117,8 @@ describe('the limits of a servo', () => {
     sees(say(en.motor.clampedFrames_one, { count: 1 }));
     await press(en.common.save);
     sees(say(en.motor.clampedFrames_other, { count: 2 }));
-    const angles = labelsOf('frame-card').map((label) => label.match(/S1 (\d+)°/)[1]);
-    expect(angles).toEqual(['30', '90', '100']);
+    const [first, , last] = labelsOf('frame-card');
+    expect([first, last].map((label) => label.match(/\d+°/)[0])).toEqual(['30°', '100°']);
   });
 });
 

@@ -4,9 +4,9 @@ import type { Unit } from '@/lib/project/typedNumber';
 import { useColors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { radius, TARGET, useWindowShape } from '@/theme/metrics';
-import { RepeatButton } from '../buttons/RepeatButton';
 import { Text } from '../text/Text';
 import { Input } from './Input';
+import { StepButton } from './StepButton';
 
 const KEYBOARDS: Record<Unit, KeyboardTypeOptions> = {
   milliseconds: 'decimal-pad',
@@ -44,7 +44,7 @@ export function NumberField({ label, text, unit, warned, onType, onFinish, onSte
   };
   return (
     <View style={[styles.box, look]}>
-      <RepeatButton icon="subtract" label={t('field.less', { label })} onStep={() => onStep(-1)} />
+      <StepButton sign="−" label={t('field.less', { label })} onStep={() => onStep(-1)} />
       <Input
         aria-label={label}
         value={text}
@@ -59,7 +59,7 @@ export function NumberField({ label, text, unit, warned, onType, onFinish, onSte
       <Text color="secondary" maxFontSizeMultiplier={panelScale} style={styles.unit}>
         {t(`unit.${unit}`)}
       </Text>
-      <RepeatButton icon="add" label={t('field.more', { label })} onStep={() => onStep(1)} />
+      <StepButton sign="+" label={t('field.more', { label })} onStep={() => onStep(1)} />
     </View>
   );
 }
