@@ -25,7 +25,6 @@ export function openProject(projectId: string) {
 
 export function leaveProject() {
   player.interrupt();
-  player.stopFollowing();
   editor.close();
   void storage.flush();
 }

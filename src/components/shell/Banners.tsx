@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AlertMessage } from '@/components/connection/AlertMessage';
 import { ProblemMessage } from '@/components/connection/ProblemMessage';
 import { useStillUnderFinger } from '@/components/ui/buttons/finger';
 import { Message } from '@/components/ui/text/Message';
@@ -11,8 +12,6 @@ import { dismissNotice, useNoticeStore } from '@/store/notice';
 import { useSavingStore } from '@/store/storage';
 import { useColors } from '@/theme/colors';
 import { space, useWindowShape } from '@/theme/metrics';
-
-const ALERT_TONES = { switchOff: 'danger', checkBattery: 'warning', lineRefused: 'info' } as const;
 
 /** The most of the window's height that banners take. Any more of them scroll. */
 const MOST_SHARE = { usual: 0.33, sidewaysPhone: 0.24 };
@@ -31,13 +30,7 @@ export function Banners() {
   return (
     <BannerRoom empty={!alerts.length && !linkEnded && !savingFails && !notice}>
       {alerts.map((alert) => (
-        <Message
-          key={alert}
-          tone={ALERT_TONES[alert]}
-          title={t(`alert.${alert}.title`)}
-          text={t(`alert.${alert}.text`)}
-          onDismiss={() => connection.dismiss(alert)}
-        />
+        <AlertMessage key={alert} alert={alert} />
       ))}
       {linkEnded && <ProblemMessage problem={problem} />}
       {savingFails && <Message tone="danger" title={t('saving.title')} text={t('saving.text')} />}

@@ -18,10 +18,13 @@ export function DragArea({ children, ...handling }: DragAreaProps) {
 }
 
 /** Known from the touch itself, since a gesture's events carry no time. */
-let touchIsStray = false;
+let stray = false;
+
+// Read through a function: the worklets plugin copies a variable into a gesture's callback.
+const isTouchStray = () => stray;
 
 function noteTouch(name: string, touch: GestureResponderEvent) {
-  touchIsStray = isStrayTap(name, touch);
+  stray = isStrayTap(name, touch);
 }
 
 function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandling) {
@@ -32,7 +35,7 @@ function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandli
   function release({ state }: { state: State }) {
     fingerUp(name);
     // On iOS a pan that never moved ends as failed, though its finger lifted like any other.
-    onRelease(state !== State.CANCELLED && !touchIsStray);
+    onRelease(state !== State.CANCELLED && !isTouchStray());
   }
 
   const pan = Gesture.Pan().withTestId(name).runOnJS(true).onUpdate(onMove);
@@ -44,7 +47,7 @@ function gestureFor({ name, scrollsPast, onGrab, onMove, onRelease }: DragHandli
     .maxDistance(SLOP)
     .maxDuration(SLOWEST_TAP_MS)
     .onStart((finger) => {
-      if (touchIsStray) return;
+      if (isTouchStray()) return;
       grab(finger);
       release(finger);
     });

@@ -10,12 +10,15 @@ interface Props<Value> {
   options: readonly { value: Value; label: string; disabled?: boolean }[];
   value: Value;
   hint?: string;
+  /** Lays the options out as equal cells. */
+  columns?: number;
   onChange: (value: Value) => void;
 }
 
 /** One of a few options, all in view. */
 export function Choice<Value extends string | number>(props: Props<Value>) {
-  const { label, options, value, hint, onChange } = props;
+  const { label, options, value, hint, columns, onChange } = props;
+  const cell = columns ? [styles.cell, { flexBasis: `${100 / (columns + 1)}%` } as const] : null;
   return (
     <View style={styles.choice}>
       <Text bold>{label}</Text>
@@ -29,6 +32,7 @@ export function Choice<Value extends string | number>(props: Props<Value>) {
             label={option.label}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
+            style={cell}
           />
         ))}
       </Row>
@@ -39,4 +43,5 @@ export function Choice<Value extends string | number>(props: Props<Value>) {
 
 const styles = StyleSheet.create({
   choice: { gap: space.sm },
+  cell: { flexGrow: 1, paddingHorizontal: 0 },
 });
