@@ -6,5 +6,7 @@ export default defineConfig({
   test: {
     include: ['src/**/*.test.ts', 'bench/**/*.test.ts', 'tests/firmware/**/*.test.ts'],
     testTimeout: 60_000,
+    // The simulated Uno needs every core, and by default one is left idle.
+    maxWorkers: '100%',
   },
 });

@@ -1,0 +1,3 @@
+import { testAppOn } from './everySketch';
+
+testAppOn('plain');
