@@ -8,7 +8,7 @@ import { connectToUno, WRITE_MODES } from './connectToUno';
 
 const STOPPED = { M1: 0, M2: 0, M3: 0, M4: 0 };
 
-/** Too soon for the reference sketch's own stop to hide a wheel that the app left turning. */
+/** Sooner than the reference sketch's own stop, which would hide a wheel that the app left turning. */
 const TO_STOP_MS = 1500;
 /** Long enough for the slowest sketch to take the last pose, and for a late warning to show. */
 const TO_SETTLE_MS = 2500;
@@ -83,7 +83,7 @@ export function testAppOn(sketch: Sketch) {
     });
 
     it('brings a board that restarts back into the timeline', async () => {
-      const { uno, play, wait, isPlaying } = await connectToUno(sketch, link);
+      const { uno, play, wait, warnings, isPlaying } = await connectToUno(sketch, link);
       play(
         project(
           [motor('S1'), motor('S2'), motor('M1')],
@@ -99,11 +99,13 @@ export function testAppOn(sketch: Sketch) {
       uno.restart();
       await wait(RESTART_MS + TO_REJOIN_MS);
       expect(uno.motors()).toMatchObject({ S1: 30, M1: 60 });
+      // Nine tenths of the way from 90 to 170.
       expect(Math.abs(uno.motors().S2 - 162)).toBeLessThan(10);
       expect(isPlaying()).toBe(true);
 
       await wait(500 + TO_STOP_MS);
       expect(uno.motors()).toMatchObject({ S1: 30, S2: 170, ...STOPPED });
+      expect(warnings()).toEqual([]);
     });
   });
 }
