@@ -17,7 +17,7 @@ export const help = inEveryLanguage({
       },
       repeats: {
         title: 'Repeat: drive a square',
-        text: 'A square is two steps, done four times: drive straight, then turn. You only need to build them once.\n\n1. Add two DC motors, one for each wheel of your rover.\n\n2. Add a frame and tap it. Make it 2000 ms long, with both speeds at 60. That is one side.\n\n3. Press + for a second frame. Make it 500 ms long, with one speed at 60 and the other at −60. That is one corner.\n\n4. Tap the three dots on frame 1 and choose “Select”. Then tap frame 2.\n\n5. Press “Repeat”, pick 4, and press “Save”. A bracket over the two frames shows × 4.\n\n6. Put the rover on the floor and play. The bracket counts the sides.\n\nNot quite a square? Make frame 2 a little longer or shorter. That one change mends all four corners.\n\nTap the bracket to name it, change the number or “Ungroup” it. Can you drive a triangle?',
+        text: 'A square is two steps, done four times: drive straight, then turn. You only need to build them once.\n\n1. Add two DC motors, one for each wheel of your rover. If “Try this motor” rolls a wheel backwards, switch on “Reverse direction”.\n\n2. Add a frame and tap it. Make it 2000 ms long, with both speeds at 60. That is one side.\n\n3. Press + for a second frame. Make it 500 ms long, with one speed at 60 and the other at −60. That is one corner.\n\n4. Tap the three dots on frame 1 and choose “Select”. Then tap frame 2.\n\n5. Press “Repeat”, pick 4, and press “Save”. A bracket over the two frames shows × 4.\n\n6. Put the rover on the floor and play. The bracket counts the sides.\n\nNot quite a square? Make frame 2 a little longer or shorter. That one change mends all four corners.\n\nTap the bracket to name it, change the number or “Ungroup” it. Can you drive a triangle?',
       },
       connecting: {
         title: 'Connecting',
@@ -45,7 +45,7 @@ export const help = inEveryLanguage({
       },
       repeats: {
         title: '重複：走一個正方形',
-        text: '正方形就是把兩個步驟做四次：直走，然後轉彎。這兩步你只需要做一次。\n\n1. 新增兩個直流馬達，小車的每個輪子各一個。\n\n2. 新增一個影格，再點開它。時間長度設成 2000 毫秒，兩個速度都設成 60。這是一條邊。\n\n3. 按 + 加入第二個影格。時間長度設成 500 毫秒，一個速度是 60，另一個是 −60。這是一個轉角。\n\n4. 點影格 1 上的三個小點，選「選取」，再點影格 2。\n\n5. 按「重複」，選 4，再按「儲存」。兩個影格上方會出現一條寫著 × 4 的橫條。\n\n6. 把小車放在地上，開始播放。橫條會數出走到第幾條邊。\n\n不太像正方形嗎？把影格 2 調長或調短一點。只改這一次，四個轉角都會跟著改。\n\n點一下橫條，可以改名稱、改次數，或「解除重複」。你能讓小車走出三角形嗎？',
+        text: '正方形就是把兩個步驟做四次：直走，然後轉彎。這兩步你只需要做一次。\n\n1. 新增兩個直流馬達，小車的每個輪子各一個。如果按「試轉這顆馬達」時輪子向後轉，請打開「反轉方向」。\n\n2. 新增一個影格，再點開它。時間長度設成 2000 毫秒，兩個速度都設成 60。這是一條邊。\n\n3. 按 + 加入第二個影格。時間長度設成 500 毫秒，一個速度是 60，另一個是 −60。這是一個轉角。\n\n4. 點影格 1 上的三個小點，選「選取」，再點影格 2。\n\n5. 按「重複」，選 4，再按「儲存」。兩個影格上方會出現一條寫著 × 4 的橫條。\n\n6. 把小車放在地上，開始播放。橫條會數出走到第幾條邊。\n\n不太像正方形嗎？把影格 2 調長或調短一點。只改這一次，四個轉角都會跟著改。\n\n點一下橫條，可以改名稱、改次數，或「解除重複」。你能讓小車走出三角形嗎？',
       },
       connecting: {
         title: '如何連線',
@@ -73,7 +73,7 @@ export const help = inEveryLanguage({
       },
       repeats: {
         title: '重复：走一个正方形',
-        text: '正方形就是把两个步骤做四遍：先直走，再转弯。这两步你只用编一次。\n\n1. 添加两个直流电机，小车的每个轮子各一个。\n\n2. 添加一帧并点开它。时长设为 2000 毫秒，两个速度都设为 60。这是一条边。\n\n3. 点击 + 添加第二帧。时长设为 500 毫秒，一个速度是 60，另一个是 −60。这是一个拐角。\n\n4. 点击第 1 帧上的三个小点，点“选择”，再点第 2 帧。\n\n5. 点击“重复”，选 4，再点“保存”。两帧上方会出现一根写着 × 4 的横条。\n\n6. 把小车放到地上，开始播放。横条会数出走到了第几条边。\n\n不太像正方形？把第 2 帧调长或调短一点。只改这一处，四个拐角都会跟着变。\n\n点击横条，可以改名称、改次数，或者“解除重复”。你能让小车走出三角形吗？',
+        text: '正方形就是把两个步骤做四遍：先直走，再转弯。这两步你只用编一次。\n\n1. 添加两个直流电机，小车的每个轮子各一个。如果点“试一试电机”时轮子往后转，就打开“反向转动”。\n\n2. 添加一帧并点开它。时长设为 2000 毫秒，两个速度都设为 60。这是一条边。\n\n3. 点击 + 添加第二帧。时长设为 500 毫秒，一个速度是 60，另一个是 −60。这是一个拐角。\n\n4. 点击第 1 帧上的三个小点，点“选择”，再点第 2 帧。\n\n5. 点击“重复”，选 4，再点“保存”。两帧上方会出现一根写着 × 4 的横条。\n\n6. 把小车放到地上，开始播放。横条会数出走到了第几条边。\n\n不太像正方形？把第 2 帧调长或调短一点。只改这一处，四个拐角都会跟着变。\n\n点击横条，可以改名称、改次数，或者“解除重复”。你能让小车走出三角形吗？',
       },
       connecting: {
         title: '怎样连接',
