@@ -43,7 +43,13 @@ export function GroupSheet({ group }: { group: Group }) {
       }
       onSave={save}
     >
-      <Choice label={t('group.howMany')} options={COUNTS} value={times} onChange={setTimes} />
+      <Choice
+        label={t('group.howMany')}
+        options={COUNTS}
+        columns={5}
+        value={times}
+        onChange={setTimes}
+      />
       <TextField
         testID="group-name"
         label={t('group.name')}

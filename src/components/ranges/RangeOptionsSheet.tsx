@@ -9,10 +9,11 @@ import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/components/ui/text/useAnnouncement';
 import * as commands from '@/lib/editor/rangeCommands';
+import { STRETCH_REFUSALS } from '@/lib/project/stretch';
 import { useEditorStore } from '@/store/editor';
 import * as ranges from '@/store/ranges';
 import { space, textSizes } from '@/theme/metrics';
-import { rangeRefusalText, rangeTitle } from './groupText';
+import { rangeTitle } from './groupText';
 import type { RangeSheetProps } from './RouteRange';
 import { ToolItem } from './ToolItem';
 import { useRangeLength } from './useRangeLength';
@@ -55,7 +56,9 @@ function TempoButtons({ range }: RangeSheetProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const length = useRangeLength(range);
-  const refusal = rangeRefusalText(t, ranges.useRangeRefusal());
+  const lastRefusal = ranges.useRangeRefusal();
+  const reason = STRETCH_REFUSALS.find((each) => each === lastRefusal);
+  const refusal = reason && t(`rangeRefusal.${reason}`);
   const lines = Math.ceil(2 * fontScale);
   useAnnouncement(refusal ?? length);
   return (

@@ -1,13 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StopButton } from '@/components/connection/StopButton';
 import { Button } from '@/components/ui/buttons/Button';
-import { useKeyPress } from '@/components/ui/keys/keyboard';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
-import { useSheetOpen } from '@/hooks/useSheetOpen';
 import type { FrameRange } from '@/lib/project/model';
 import { useConnected } from '@/store/connection';
 import { useEditorStore } from '@/store/editor';
@@ -16,11 +14,11 @@ import {
   changeTempo,
   deleteRange,
   duplicateRange,
-  endSelecting,
   playRange,
   selectAll,
 } from '@/store/ranges';
 import { space, useWindowShape } from '@/theme/metrics';
+import { EndSelectingButton } from './EndSelectingButton';
 import { rangeTitle } from './groupText';
 import { useRangeLength } from './useRangeLength';
 
@@ -43,7 +41,7 @@ export function RangeToolbar() {
   const range = useEditorStore((state) => state.selection.range);
   return (
     <Row style={!wide && styles.tight}>
-      <EndButton />
+      <EndSelectingButton />
       <Button
         testID="play-range"
         look="primary"
@@ -68,22 +66,6 @@ export function RangeToolbar() {
         <Button testID="select-all" label={t('range.all')} onPress={selectAll} />
       )}
     </Row>
-  );
-}
-
-function EndButton() {
-  const { t } = useTranslation();
-  const focused = useIsFocused();
-  const covered = useSheetOpen();
-  useKeyPress(({ key }) => key === 'Escape' && focused && !covered, endSelecting);
-  return (
-    <Button
-      testID="end-select"
-      icon="close"
-      iconOnly
-      label={t('range.end')}
-      onPress={endSelecting}
-    />
   );
 }
 

@@ -7,7 +7,9 @@ import type { Edited } from './rangeEdits';
 /** One press adds a tenth of the range's length, or takes one away. */
 export type Tempo = 'slower' | 'faster';
 
-export type StretchRefusal = 'slowest' | 'fastest' | 'tooSmall';
+export const STRETCH_REFUSALS = ['slowest', 'fastest', 'tooSmall'] as const;
+
+export type StretchRefusal = (typeof STRETCH_REFUSALS)[number];
 
 /** Slower and Faster always scale the durations as they were selected, so rounding never adds up. */
 export interface Stretch {
