@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { largeProject, motor, project, withGroups } from '../../../tests/support/projects';
+import { movesAnything } from './movesAnything';
 import { placeAt, placeOf, storedAt, timelineOf, valueAfter, valueAt } from './timeline';
 
 const [servo, wheel] = [motor('S1'), motor('M1')];
@@ -27,6 +28,11 @@ test('a servo blends from home, and on later passes from the last frame', () => 
 test('hold in the first frame means still, and on later passes the last speed', () => {
   expect([100, 300].map((ms) => valueAt(timeline, wheel, ms))).toEqual([0, 60]);
   expect(valueAt(timeline, wheel, 100, true)).toBe(-30);
+});
+
+test('a timeline that stays at rest moves nothing', () => {
+  expect(movesAnything(timeline)).toBe(true);
+  expect(movesAnything(timelineOf(project([servo], [[100]])))).toBe(false);
 });
 
 test('every pass of a group has its places, and the total counts them all', () => {
