@@ -1,6 +1,5 @@
 import bold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import regular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
-import type { TextStyle } from 'react-native';
 
 export const FONT_FILES = {
   'Pretendard-Regular': regular,
@@ -8,7 +7,7 @@ export const FONT_FILES = {
 };
 
 // No fontWeight: with one, Android drops a font loaded at run time for the system's.
-export const fonts: Record<'regular' | 'bold', TextStyle> = {
+export const fonts = {
   regular: { fontFamily: 'Pretendard-Regular' },
   bold: { fontFamily: 'Pretendard-Bold' },
-};
+} as const;

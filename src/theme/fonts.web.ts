@@ -1,6 +1,5 @@
 import bold from 'pretendard/dist/web/static/woff2-subset/Pretendard-Bold.subset.woff2';
 import regular from 'pretendard/dist/web/static/woff2-subset/Pretendard-Regular.subset.woff2';
-import type { TextStyle } from 'react-native';
 
 // A sixth of the size of the files that the native app bundles.
 export const FONT_FILES = {
@@ -9,7 +8,7 @@ export const FONT_FILES = {
 };
 
 // The weight is for Chinese, which the device's own font draws.
-export const fonts: Record<'regular' | 'bold', TextStyle> = {
+export const fonts = {
   regular: { fontFamily: 'Pretendard-Regular, sans-serif' },
   bold: { fontFamily: 'Pretendard-Bold, sans-serif', fontWeight: '700' },
-};
+} as const;

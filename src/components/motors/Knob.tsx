@@ -1,6 +1,5 @@
 import { round } from 'es-toolkit';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
 import type { Finger } from '@/components/ui/drag/drag';
@@ -24,6 +23,7 @@ const MIDDLE = TARGET / 2;
 
 interface Props {
   motor: Motor;
+  label: string;
   track: KnobTrack;
   /** Where it last stood still, for those who do not drag. */
   value: number;
@@ -31,8 +31,7 @@ interface Props {
 }
 
 /** Moves with the playhead until a finger takes it, and then poses the frame under the playhead. */
-export function Knob({ motor, track, value, onTap }: Props) {
-  const { t } = useTranslation();
+export function Knob({ motor, label, track, value, onTap }: Props) {
   const colors = useColors();
   const view = useRef<MovingHandle>(null);
   const grip = useRef<KnobGrip | null>(null);
@@ -83,7 +82,6 @@ export function Knob({ motor, track, value, onTap }: Props) {
     stroke: color,
     strokeWidth: 3,
   };
-  const label = t('editor.knob', { label: motor.label });
 
   return (
     <MovingView

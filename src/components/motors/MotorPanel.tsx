@@ -30,7 +30,7 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
         contentStyle={styles.tiles}
       >
         {motors.map((motor) => (
-          <MotorTile key={motor.id} motor={motor} size={grid} />
+          <MotorTile key={motor.id} motor={motor} size={grid} t={t} />
         ))}
         <AddSlot
           testID="add-motor"

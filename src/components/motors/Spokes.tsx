@@ -11,7 +11,7 @@ import { posedFrame } from '@/store/posing';
 import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import type { KnobTrack } from './knobTrack';
-import { wheelOver } from './trackShapes';
+import { wheelOver } from './tileShapes';
 
 /** At full speed. Under half the angle between two spokes, or they would seem to run backwards. */
 const DEGREES_A_STEP = 30;

@@ -1,35 +1,33 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { TFunction } from 'i18next';
 import { valueText } from '@/components/motors/valueText';
+import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { roundedBox, type Shape } from '@/components/ui/drawing/shape';
-import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
 import { useColors, type Colors } from '@/theme/colors';
 import { radius, space, textSizes } from '@/theme/metrics';
 import { laneShape } from './laneShapes';
-import type { StripSize } from './stripSize';
+import { DIGIT_WIDTH, type StripSize } from './stripSize';
 import type { CardFacts } from './useCardFacts';
 
 /** Wide enough for "180°" and "-100%". */
 const PILL = { servo: 40, dc: 50, height: 20 };
 const WARNING_WIDTH = 20;
-const WIDE_SPACE = '\u00a0\u00a0';
 
 interface Props {
   facts: CardFacts;
   width: number;
   size: StripSize;
+  t: TFunction;
 }
 
-/** One picture and three texts, however many lanes: a dozen of these must draw in a moment. */
-export function CardFace({ facts: { number, frame, lanes, tooFast }, width, size }: Props) {
-  const { t } = useTranslation();
+/** One picture and four texts, however many lanes: a dozen of these must draw in a moment. */
+export function CardFace({ facts: { number, frame, lanes, tooFast }, width, size, t }: Props) {
   const colors = useColors();
-  const { headerHeight, laneHeight, cardHeight, panelScale } = size;
-  const column = PILL.dc * panelScale;
+  const { headerHeight, laneHeight, cardHeight, narrow, panelScale: scale } = size;
+  const column = PILL.dc * scale;
   const columnLeft = width - column - space.xs;
-  const pillHeight = Math.min(PILL.height * panelScale, laneHeight - 2);
+  const pillHeight = Math.min(PILL.height * scale, laneHeight - 2);
 
   const curves = lanes.map(({ motor, from, to }, lane) =>
     laneShape(size, motor, lane, [
@@ -38,7 +36,7 @@ export function CardFace({ facts: { number, frame, lanes, tooFast }, width, size
     ]),
   );
   const pills = lanes.map(({ motor, from, to }, lane) => {
-    const pillWidth = PILL[motor.type] * panelScale;
+    const pillWidth = PILL[motor.type] * scale;
     const top = headerHeight + (lane + 0.5) * laneHeight - pillHeight / 2;
     const left = columnLeft + (column - pillWidth) / 2;
     return from === to ? '' : roundedBox(left, top, pillWidth, pillHeight, radius.sm);
@@ -46,54 +44,53 @@ export function CardFace({ facts: { number, frame, lanes, tooFast }, width, size
   const outline = roundedBox(1.5, 0.5, width - 3, cardHeight - 1, radius.sm);
   const plain = { fill: colors.card, stroke: colors.border };
 
+  const lineHeight = textSizes.small.lineHeight * scale;
+  const onLine = (line: number, indent: number) => ({
+    left: space.sm + indent,
+    top: space.xs + line * lineHeight,
+    width: width - space.sm - indent - space.xs,
+  });
+  const numberWidth = (String(number).length * DIGIT_WIDTH + 6) * scale;
+  const noteAt = onLine(narrow ? 2 : 1, tooFast ? WARNING_WIDTH : 0);
+
   return (
     <>
       <Drawing
+        clipped
         width={width}
         height={cardHeight}
         shapes={[
           { d: outline, ...plain },
           ...curves,
           { d: pills.join(''), ...plain },
-          ...(tooFast ? warningSign(space.sm + 7, headerHeight - 11 * panelScale, colors) : []),
+          ...(tooFast ? warningSign(space.sm + 7, noteAt.top + lineHeight / 2, colors) : []),
         ]}
       />
-      <Text
-        size="small"
-        color="secondary"
-        numberOfLines={size.narrow ? 2 : 1}
-        style={styles.heading}
+      <Caption at={onLine(0, 0)} color={colors.text} scale={scale} bold>
+        {number}
+      </Caption>
+      <Caption
+        at={narrow ? onLine(1, 0) : onLine(0, numberWidth)}
+        color={colors.secondary}
+        scale={scale}
       >
-        <Text size="small" bold>
-          {number}
-        </Text>
-        {(size.narrow ? '\n' : WIDE_SPACE) +
-          t('amount.seconds', { amount: formatSeconds(frame.durationMs) })}
-      </Text>
+        {t('amount.seconds', { amount: formatSeconds(frame.durationMs) })}
+      </Caption>
       {frame.note !== '' && (
-        <Text size="small" numberOfLines={1} style={[styles.note, tooFast && styles.afterWarning]}>
+        <Caption typed at={noteAt} color={colors.text} scale={scale}>
           {frame.note}
-        </Text>
+        </Caption>
       )}
-      {/* A line for each lane. It is scaled here, since the system would scale the lines' height too. */}
-      <Text
+      <Caption
+        at={{ left: columnLeft, top: headerHeight, width: column }}
+        color={colors.text}
+        scale={scale}
+        pitch={laneHeight}
+        align="center"
         bold
-        allowFontScaling={false}
-        style={[
-          styles.numbers,
-          {
-            top: headerHeight,
-            left: columnLeft,
-            width: column,
-            fontSize: textSizes.small.fontSize * panelScale,
-            lineHeight: laneHeight,
-          },
-        ]}
       >
-        {lanes
-          .map(({ motor, from, to }) => (from === to ? '\u00a0' : valueText(motor, to)))
-          .join('\n')}
-      </Text>
+        {lanes.map(({ motor, from, to }) => (from === to ? ' ' : valueText(motor, to))).join('\n')}
+      </Caption>
     </>
   );
 }
@@ -105,10 +102,3 @@ function warningSign(x: number, y: number, colors: Colors): Shape[] {
     { d: `M${x} ${y - 2}v3.5m0 3v0.1`, stroke: card, strokeWidth: 1.8 },
   ];
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: space.xs, marginHorizontal: space.sm },
-  note: { marginLeft: space.sm, marginRight: space.xs },
-  afterWarning: { marginLeft: space.sm + WARNING_WIDTH },
-  numbers: { position: 'absolute', textAlign: 'center' },
-});

@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
 import { openFrameMenu, openFrameSheet } from '@/components/routing/editorSheets';
@@ -24,11 +24,12 @@ interface Props extends Bounds {
   selected: boolean;
   /** A finger carries its copy, and this one shows where that would land. */
   lifted: boolean;
+  /** Handed down, since `useTranslation` is slow to set up. */
+  t: TFunction;
 }
 
 export const FrameCard = memo(function FrameCard(props: Props) {
-  const { index, left, width, size, selecting, selected, lifted } = props;
-  const { t } = useTranslation();
+  const { index, left, width, size, selecting, selected, lifted, t } = props;
   const colors = useColors();
   const facts = useCardFacts(index);
   if (!facts) return null;
@@ -57,7 +58,7 @@ export const FrameCard = memo(function FrameCard(props: Props) {
         onLongPress={selecting ? undefined : () => {}}
         style={[styles.card, { left, width }, lifted && styles.lifted]}
       >
-        <CardFace facts={facts} width={width} size={size} />
+        <CardFace facts={facts} width={width} size={size} t={t} />
       </Touch>
       {!selecting && (
         <Touch

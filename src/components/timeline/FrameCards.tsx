@@ -1,8 +1,10 @@
 import { range as count } from 'es-toolkit';
 import { useRef, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { openFrameMenu } from '@/components/routing/editorSheets';
+import { GLIDING } from '@/components/ui/drag/gliding';
 import { useTouchScrollLock } from '@/components/ui/drag/useTouchScrollLock';
 import type { MovingHandle } from '@/components/ui/drawing/moving';
 import { MovingView } from '@/components/ui/drawing/MovingView';
@@ -21,6 +23,7 @@ import { useNearCards } from './useNearCards';
 
 export function FrameCards(strip: StripProps) {
   const { layout, size, scroller } = strip;
+  const { t } = useTranslation();
   const row = useRef<View>(null);
   const near = useNearCards(strip);
   const selecting = useEditorStore((state) => state.selection.selecting);
@@ -49,6 +52,7 @@ export function FrameCards(strip: StripProps) {
               left={left + roomFor(drag, layout, index)}
               width={width}
               size={size}
+              t={t}
               selecting={selecting}
               selected={range !== null && range.first <= index && index <= range.last}
               lifted={drag?.from === index}
@@ -72,12 +76,19 @@ function HeldCard({
   index,
   ref,
 }: StripProps & { index: number; ref: Ref<MovingHandle> }) {
+  const { t } = useTranslation();
   const colors = useColors();
   const facts = useCardFacts(index);
   const bounds = boundsOf(layout, index);
   return (
-    <MovingView ref={ref} testID="held-card" motion="slide" style={[styles.held, bounds]}>
-      {facts && <CardFace facts={facts} width={bounds.width} size={size} />}
+    <MovingView
+      ref={ref}
+      testID="held-card"
+      motion="slide"
+      {...GLIDING}
+      style={[styles.held, bounds]}
+    >
+      {facts && <CardFace facts={facts} width={bounds.width} size={size} t={t} />}
       <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.primaryText }]} />
     </MovingView>
   );

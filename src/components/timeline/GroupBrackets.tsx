@@ -71,7 +71,8 @@ const Bracket = memo(function Bracket({ group, left, width, scroller }: Props) {
   const wordsWidth = Math.min(width - 2, WORDS_WIDTH);
   const pass = useAtPlayhead('dials', ({ timeline }, { elapsedMs, movedBy }) => {
     const now = storedAt(timeline, placeAt(timeline, elapsedMs));
-    return movedBy === 'play' && group.first <= now.index && now.index <= group.last ? now.pass : 0;
+    const inside = group.first <= now.index && now.index <= group.last;
+    return inside && (movedBy === 'play' || now.pass > 1) ? now.pass : 0;
   });
 
   const [name, count] = [groupName(t, group), groupCount(t, group, pass)];

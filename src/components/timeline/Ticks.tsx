@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ const LEAST_GAP = 72;
 export function CardTicks(strip: StripProps) {
   const { layout } = strip;
   const { timeline } = layout;
+  const { t } = useTranslation();
   const near = useNearCards(strip);
   const inLaterPassMs = useAtPlayhead('dials', (_, { elapsedMs }) => {
     const place = placeAt(timeline, elapsedMs);
@@ -26,22 +28,24 @@ export function CardTicks(strip: StripProps) {
   if (!near) return null;
   return range(near.first, near.last + 1).map((index) => {
     const place = placeOf(timeline, index, passShown(timeline, index, inLaterPassMs));
-    return <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, place)} />;
+    return (
+      <Tick key={index} t={t} left={boundsOf(layout, index).left} ms={startOf(timeline, place)} />
+    );
   });
 }
 
 /** Round times, for Fit. */
 export function EvenTicks({ layout: { timeline, width }, size }: StripProps) {
+  const { t } = useTranslation();
   const leastMs = (LEAST_GAP * size.panelScale * timeline.totalMs) / width;
   const power = 10 ** Math.max(1, Math.floor(Math.log10(leastMs)));
   const stepMs = power * ([1, 2, 5].find((times) => times * power >= leastMs) ?? 10);
   return range(0, timeline.totalMs - leastMs / 2, stepMs).map((ms) => (
-    <Tick key={ms} left={(ms * width) / timeline.totalMs} ms={ms} />
+    <Tick key={ms} t={t} left={(ms * width) / timeline.totalMs} ms={ms} />
   ));
 }
 
-const Tick = memo(function Tick({ left, ms }: { left: number; ms: number }) {
-  const { t } = useTranslation();
+const Tick = memo(function Tick({ left, ms, t }: { left: number; ms: number; t: TFunction }) {
   const colors = useColors();
   return (
     <Text

@@ -18,9 +18,8 @@ import { Highlight } from './Highlight';
 import { laneShape } from './laneShapes';
 import type { StripProps } from './strip';
 import { spanAt } from './stripLayout';
+import { DIGIT_WIDTH } from './stripSize';
 import { tapFrame } from './tapFrame';
-
-const DIGIT_WIDTH = 9;
 
 /** Fit. A tap goes to a frame, and where frames are thin the finger can slide to the right one. */
 export function WholeTimeline({ layout, size }: StripProps) {
@@ -69,6 +68,7 @@ function EveryPass({ layout, size }: Omit<StripProps, 'scroller'>) {
   return (
     <>
       <Drawing
+        clipped
         width={width}
         height={cardHeight}
         shapes={[

@@ -7,6 +7,7 @@ export const CARD_FOOT = 6;
 export const PLAYHEAD_WIDTH = 20;
 /** Room at each end of the strip for half of the playhead's handle. */
 export const STRIP_MARGIN = PLAYHEAD_WIDTH / 2;
+export const DIGIT_WIDTH = 9;
 export const ADD_WIDTH = TARGET + space.xs;
 
 export interface StripSize {

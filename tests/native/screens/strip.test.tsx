@@ -56,7 +56,7 @@ test('a group has its cards once, and its bracket and the ruler count the passes
   expect(textOf('group-bracket')).toBe('Walk 2 of 4');
   sees('3 s');
   seesNo('2 s');
-  await press('stop');
+  await press('stop', en.editor.goToStart);
   expect(textOf('group-bracket')).toBe('Walk × 4');
 });
 

@@ -1,6 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { GLIDING } from '../drag/gliding';
 import type { MovingViewProps } from './moving';
 
 /** A browser has one thread, so an animated style would only add work and a frame's delay. */
@@ -16,5 +15,5 @@ export function MovingView({ ref, motion, ...props }: MovingViewProps) {
     }),
     [motion],
   );
-  return <View ref={view} {...GLIDING} {...props} />;
+  return <View ref={view} {...props} />;
 }

@@ -11,6 +11,8 @@ export interface Shape {
 export interface DrawingProps {
   width: number;
   height: number;
+  /** Some shapes run over its edges. Otherwise a browser is spared the clipping. */
+  clipped?: boolean;
   shapes: readonly Shape[];
 }
 

@@ -1,7 +1,9 @@
-import { circle, type Shape } from '@/components/ui/drawing/shape';
+import { circle, roundedBox, type Shape } from '@/components/ui/drawing/shape';
 import { ANGLE, type Motor } from '@/lib/project/model';
 import { PORT_COLORS, type Colors } from '@/theme/colors';
+import { radius as corners } from '@/theme/metrics';
 import { knobPoint, type KnobTrack } from './knobTrack';
+import type { TileSize } from './tileGrid';
 
 const LARGEST_WHEEL = 40;
 
@@ -16,14 +18,22 @@ export function wheelOver({ centre, knobRadius, top }: KnobTrack) {
 }
 
 /** The parts of a tile's picture that stand still. A servo's arc is coloured between its limits. */
-export function trackShapes(track: KnobTrack, motor: Motor, colors: Colors): Shape[] {
+export function tileShapes(
+  track: KnobTrack,
+  { width, height }: TileSize,
+  motor: Motor,
+  colors: Colors,
+): Shape[] {
   const { centre, radius, knobRadius } = track;
   const strokeWidth = knobRadius / 2;
   const usable = { stroke: PORT_COLORS[motor.port], strokeOpacity: 0.4, strokeWidth };
+  const outline = roundedBox(0.5, 0.5, width - 1, height - 1, corners.md);
+  const tile = { d: outline, fill: colors.card, stroke: colors.border };
 
   if (motor.type === 'dc') {
     const wheel = wheelOver(track);
     return [
+      tile,
       { d: `M${centre.x - radius} ${centre.y}h${2 * radius}`, ...usable },
       { d: `M${centre.x} ${centre.y - 7}v14`, stroke: colors.outline, strokeWidth: 2 },
       {
@@ -38,6 +48,7 @@ export function trackShapes(track: KnobTrack, motor: Motor, colors: Colors): Sha
     return `M${start.x} ${start.y}A${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
   };
   return [
+    tile,
     { d: arc(ANGLE.min, ANGLE.max), stroke: colors.divider, strokeWidth: 2 },
     { d: arc(motor.minAngle, motor.maxAngle), ...usable },
   ];

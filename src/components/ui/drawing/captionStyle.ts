@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { fonts } from '@/theme/fonts';
+import { textSizes } from '@/theme/metrics';
+
+export interface CaptionProps {
+  at: { left: number; top: number; width: number };
+  color: string;
+  /** The picture was laid out for text of this scale, so the system does not scale it again. */
+  scale: number;
+  size?: keyof typeof textSizes;
+  /** A student's own words may not fit, and then end in an ellipsis. */
+  typed?: boolean;
+  bold?: boolean;
+  align?: 'left' | 'center' | 'right';
+  /** For a text of several lines, how far apart they are. */
+  pitch?: number;
+  children: ReactNode;
+}
+
+/** Only what means the same to React Native and to a browser. */
+export function captionStyle({
+  at,
+  color,
+  scale,
+  size = 'small',
+  bold,
+  align = 'left',
+  pitch,
+}: CaptionProps) {
+  return {
+    position: 'absolute',
+    ...at,
+    ...fonts[bold ? 'bold' : 'regular'],
+    fontSize: textSizes[size].fontSize * scale,
+    lineHeight: pitch ?? textSizes[size].lineHeight * scale,
+    textAlign: align,
+    color,
+  } as const;
+}
