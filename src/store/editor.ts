@@ -39,8 +39,7 @@ export function goToPlace(place: number) {
 
 export function goToFrame(frameId: string) {
   if (useEditorStore.getState().selection.frameId !== frameId) editor.select({ frameId });
-  const state = useEditorStore.getState();
-  restPlayhead(restingTime(state, state.timeline));
+  restAfter(frameId, useEditorStore.getState().timeline);
 }
 
 function publish(state: EditorState) {
@@ -51,16 +50,19 @@ function publish(state: EditorState) {
   if (retimed) player.endMotion();
   else if (edited) player.setLoop(state.project.loop);
   useEditorStore.setState(state);
-  if (retimed) restPlayhead(restingTime(state, before.timeline));
+  // Behind a sheet the playhead waits for it to close, so that stepping redraws no tiles.
+  const frameId = before.pending?.by === 'sheet' ? null : state.selection.frameId;
+  if (retimed) restAfter(frameId, before.timeline);
   if (edited) putProject(state.project);
 }
 
-/** The end of the current frame. Within a group, the playhead stays on the pass where it was. */
-function restingTime({ project, timeline, selection }: EditorState, before: Timeline) {
+/** Rests the playhead at a frame's end. Within a group, it stays on the pass where it was. */
+function restAfter(frameId: string | null, before: Timeline) {
+  const { project, timeline } = useEditorStore.getState();
   const { elapsedMs } = playhead.live.getState();
-  const index = indexOfFrame(project, selection.frameId ?? '');
-  if (index < 0) return Math.min(elapsedMs, timeline.totalMs);
+  const index = indexOfFrame(project, frameId ?? '');
+  if (index < 0) return restPlayhead(Math.min(elapsedMs, timeline.totalMs));
   const was = storedAt(before, placeAt(before, elapsedMs));
   const sameGroup = groupAt(before, was.index)?.id === groupAt(timeline, index)?.id;
-  return startOf(timeline, placeOf(timeline, index, sameGroup ? was.pass : 1) + 1);
+  restPlayhead(startOf(timeline, placeOf(timeline, index, sameGroup ? was.pass : 1) + 1));
 }

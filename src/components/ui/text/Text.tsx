@@ -1,6 +1,7 @@
+import { mapValues, memoize } from 'es-toolkit';
 import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors, type ColorName } from '@/theme/colors';
+import { useColors, type ColorName, type Colors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { MAX_PANEL_TEXT_SCALE, MAX_TEXT_SCALE, textSizes } from '@/theme/metrics';
 
@@ -29,12 +30,17 @@ export function Text({ size = 'body', color = 'text', bold, tabular, style, ...p
         styles[size],
         bold || size === 'title' ? styles.bold : styles.regular,
         tabular && styles.tabular,
-        { color: colors[color] },
+        inksOf(colors)[color],
         style,
       ]}
     />
   );
 }
+
+/** In a browser a style sheet's colour is a cached class, and an inline one is worked out each time. */
+const inksOf = memoize((colors: Colors) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
 
 const styles = StyleSheet.create({
   ...textSizes,
