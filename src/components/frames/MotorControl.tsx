@@ -36,9 +36,7 @@ export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor
         <Text size="small" color="secondary">{`${motor.port}  `}</Text>
         {motor.label}
       </Text>
-      <View style={styles.grow}>
-        <MotorSlider motor={motor} hold={hold} label={t('frame.slider', { label })} />
-      </View>
+      <MotorSlider motor={motor} hold={hold} label={t('frame.slider', { label })} />
       {!uprightPhone && holdToggle}
       <DraftNumber field={motor} label={label} />
       {uprightPhone && holdToggle && <View style={styles.line}>{holdToggle}</View>}
@@ -67,6 +65,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   line: { width: '100%' },
-  grow: { flex: 1 },
   name: { width: '19%' },
 });

@@ -1,15 +1,15 @@
 import { Slot } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasTabbed } from '@/components/ui/keys/keyboard';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
 
 /** Draws a screen with its child route, a sheet, on top. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const sheetOpen = useSheetOpen();
-  // Hiding the screen restyles all of it, which can wait until the sheet has been drawn.
-  const covered = useDeferredValue(sheetOpen) && sheetOpen;
-  // `inert` keeps a browser's Tab key out of the screen behind; a phone ignores it.
-  const behind = { 'aria-hidden': covered, inert: covered };
+  const covered = useSheetOpen();
+  // `inert` keeps a browser's Tab key out of the screen behind. It also restyles all of that
+  // screen, which those who only touch need not wait for.
+  const behind = { 'aria-hidden': covered, inert: useHasTabbed() && covered };
   return (
     <View style={styles.fill}>
       <View {...behind} collapsable={false} style={styles.fill}>

@@ -7,10 +7,14 @@ import { SLOP, type DragAreaProps, type DragHandling, type Finger } from './drag
 const SLOWEST_TAP_MS = 10_000;
 
 /** Follows a finger that drags. */
-export function DragArea({ children, ...handling }: DragAreaProps) {
+export function DragArea({ flex, children, ...handling }: DragAreaProps) {
   return (
     <GestureDetector gesture={gestureFor(handling)}>
-      <View collapsable={false} onTouchStart={(touch) => noteTouch(handling.name, touch)}>
+      <View
+        collapsable={false}
+        style={{ flex }}
+        onTouchStart={(touch) => noteTouch(handling.name, touch)}
+      >
         {children}
       </View>
     </GestureDetector>

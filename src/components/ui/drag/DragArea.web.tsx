@@ -5,7 +5,7 @@ import { SLOP, type DragAreaProps, type DragHandling } from './drag';
 import { useTouchScrollLock } from './useTouchScrollLock';
 
 /** On plain pointer events, since gesture-handler's web side measures the page on every move. */
-export function DragArea({ children, ...handling }: DragAreaProps) {
+export function DragArea({ flex, children, ...handling }: DragAreaProps) {
   const area = useRef<HTMLDivElement>(null);
   const press = useRef<Press | null>(null);
   useTouchScrollLock(area, () => press.current?.grabbed ?? false);
@@ -23,7 +23,7 @@ export function DragArea({ children, ...handling }: DragAreaProps) {
 
   const touchAction = handling.scrollsPast ? 'pan-y' : 'none';
   return (
-    <div ref={area} style={{ touchAction, userSelect: 'none' }}>
+    <div ref={area} style={{ flex, touchAction, userSelect: 'none' }}>
       {children}
     </div>
   );

@@ -48,7 +48,7 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   }
 
   return (
-    <DragArea name={label} scrollsPast onGrab={slideTo} onMove={slideTo} onRelease={letGo}>
+    <DragArea name={label} flex={1} scrollsPast onGrab={slideTo} onMove={slideTo} onRelease={letGo}>
       <View
         {...adjustableProps({
           label,

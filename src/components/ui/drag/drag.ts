@@ -23,5 +23,7 @@ export interface DragHandling {
 }
 
 export interface DragAreaProps extends DragHandling {
+  /** Its share of the room in a row. */
+  flex?: number;
   children: ReactNode;
 }

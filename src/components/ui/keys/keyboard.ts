@@ -5,6 +5,10 @@ import type { View } from 'react-native';
 
 export function useKeyPress(_matches: (event: KeyboardEvent) => boolean, _onPress: () => void) {}
 
+export function useHasTabbed(): boolean {
+  return false;
+}
+
 export const KEEP_FOCUS = {};
 
 export function spaceKeyProps(_onPress: () => void) {
