@@ -6,6 +6,6 @@ export const useFit = create(() => false);
 
 export const toggleFit = () => useFit.setState((fit) => !fit);
 
-useEditorStore.subscribe(({ projectId }, before) => {
-  if (projectId !== before.projectId) useFit.setState(false);
+useEditorStore.subscribe(({ projectId, project }, before) => {
+  if (projectId !== before.projectId || project.frames.length === 0) useFit.setState(false);
 });

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
 import type { Finger } from '@/components/ui/drag/drag';
@@ -46,6 +46,7 @@ export function Knob({ motor, label, track, value, onTap }: Props) {
     atPlayhead.current = shownValue(state, at, motor);
     if (!grip.current) show(atPlayhead.current);
   });
+  useEffect(() => () => grip.current?.abandon(), []);
 
   function grab(finger: Finger) {
     grip.current = gripKnob(motor, track, atPlayhead.current, finger);

@@ -8,6 +8,7 @@ import { circle } from '@/components/ui/drawing/shape';
 import { useLivePlayhead } from '@/hooks/useAtPlayhead';
 import { SPEED, type Motor } from '@/lib/project/model';
 import { posedFrame } from '@/store/posing';
+import { useScrubbingStore } from '@/store/scrubbing';
 import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import type { KnobTrack } from './knobTrack';
@@ -24,7 +25,8 @@ export function Spokes({ motor, track }: { motor: Motor; track: KnobTrack }) {
   const degrees = useRef(0);
 
   useLivePlayhead('dials', (state, at) => {
-    if (reducedMotion || !(at.movedBy || posedFrame(state))) return;
+    const running = at.movedBy === 'play' || useScrubbingStore.getState().held || posedFrame(state);
+    if (reducedMotion || !running) return;
     degrees.current += (shownValue(state, at, motor) / SPEED.max) * DEGREES_A_STEP;
     spokes.current?.moveTo(Math.round(degrees.current % 360));
   });

@@ -1,7 +1,7 @@
 import { SLOP, type Finger } from '@/components/ui/drag/drag';
 import type { Motor } from '@/lib/project/model';
 import { createThrottle } from '@/lib/throttle';
-import { commitPose, previewPose } from '@/store/posing';
+import { cancelPose, commitPose, previewPose } from '@/store/posing';
 import { knobPoint, valueAtPoint, type KnobTrack } from './knobTrack';
 
 /** The knob keeps up with the finger. Its number, its lane and the robot get a value this often. */
@@ -32,6 +32,11 @@ export function gripKnob(motor: Motor, track: KnobTrack, from: number, landed: F
       previews.flush();
       commitPose();
       return 'dragged';
+    },
+    /** For a knob that goes from under its finger, which a phone never reports as lifted. */
+    abandon() {
+      previews.flush();
+      cancelPose();
     },
   };
 }

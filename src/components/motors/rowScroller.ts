@@ -8,7 +8,7 @@ export type RowScroller = ReturnType<typeof createRowScroller>;
 /** Keeps the lanes and their names at one height, whichever of them is scrolled. */
 export function createRowScroller() {
   const views = new Map<string, ScrollView | null>();
-  let leader = { name: '', atMs: -Infinity };
+  let leader = { name: '', y: 0, atMs: -Infinity };
 
   return {
     attach(name: string, view: ScrollView | null) {
@@ -17,10 +17,15 @@ export function createRowScroller() {
     scrolled(name: string, y: number) {
       const atMs = performance.now();
       if (name !== leader.name && atMs - leader.atMs < ECHO_MS) return;
-      leader = { name, atMs };
+      leader = { name, y, atMs };
       views.forEach((view, other) => other !== name && view?.scrollTo({ y, animated: false }));
     },
+    /** For a view that came later than the others. */
+    catchUp(name: string) {
+      views.get(name)?.scrollTo({ y: leader.y, animated: false });
+    },
     scrollTo(y: number) {
+      leader.y = y;
       views.forEach((view) => view?.scrollTo({ y, animated: false }));
     },
   };

@@ -58,6 +58,7 @@ export function FrameStrip({ size, lanes }: Props) {
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => lanes.scrolled('lanes', nativeEvent.contentOffset.y)}
+          onLayout={() => lanes.catchUp('lanes')}
           style={[styles.lanes, hasGroups && styles.underBrackets]}
         >
           {fit ? <WholeTimeline {...strip} /> : <FrameCards {...strip} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
@@ -19,6 +19,7 @@ const KEY_STEP_MS = 2 * DURATION_MS.step;
 /** Dragging along it moves the playhead. */
 export function Ruler(strip: StripProps) {
   const { layout, scroller } = strip;
+  useEffect(() => releasePlayhead, []);
 
   function scrubAt(x: number) {
     scrubTo(timeAtX(layout, x, playhead.live.getState().elapsedMs));

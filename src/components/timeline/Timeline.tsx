@@ -25,7 +25,7 @@ export function Timeline({ size }: { size: StripSize }) {
     <View style={styles.timeline}>
       <LaneNames size={size} scroller={lanes} top={top} />
       {!empty && <FrameStrip size={size} lanes={lanes} />}
-      {(empty || !fit) && (
+      {!fit && (
         <AddSlot
           testID="add-frame"
           label={t('frame.add')}

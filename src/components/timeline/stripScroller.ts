@@ -22,7 +22,8 @@ export function createStripScroller() {
   let viewWidth = 0;
   let contentWidth = 0;
   let offset = 0;
-  /** Where the view was sent, until it reports a move. It cannot go there before its content grows. */
+  /** A phone's view cannot go beyond its content, so it is sent again once that has grown. */
+  let growing = false;
   let sentTo: { x: number; animated: boolean } | null = null;
   let drag: { viewX: number; absoluteX: number; onMove: (x: number) => void } | null = null;
   let displayFrame = 0;
@@ -62,14 +63,16 @@ export function createStripScroller() {
     },
     resize(newViewWidth: number, layoutWidth: number) {
       viewWidth = newViewWidth;
+      growing = layoutWidth + 2 * STRIP_MARGIN > contentWidth;
       contentWidth = layoutWidth + 2 * STRIP_MARGIN;
+      sentTo = null;
       scrollTo(offset, false);
     },
     contentResized() {
-      if (sentTo) view?.scrollTo(sentTo);
+      if (growing && sentTo) view?.scrollTo(sentTo);
+      growing = false;
     },
     scrolled(x: number) {
-      sentTo = null;
       // During a drag the view only echoes, late, what it was told.
       if (!drag) arriveAt(x);
     },
