@@ -33,9 +33,7 @@ test('a new frame that changes three motors costs four touches', async ({ page }
   await dragKnob(page, 2, -200, 200);
   await dragKnob(page, 3, 200);
 
-  await expect(cards(page).last()).toHaveAccessibleName(
-    'Frame 2, 1.00 s, 180° (S1), 0° (S3), 100% (M1)',
-  );
+  await expect(cards(page).last()).toHaveAccessibleName('Frame 2, 1.00 s, S1 180°, S3 0°, M1 100%');
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(touches()).toBe(4);
 });
@@ -44,8 +42,7 @@ test('the frames that held an angle follow it for one more touch', async ({ page
   await openStored(page, arm([...Array(4).fill([1000]), [1000, { S3: 150 }]]));
   await dragKnob(page, 2, -200, 200);
   await button(page, 'Also change frames 2 to 4').tap();
-  await expect(cards(page).filter({ hasText: '°' })).toContainText([/\b0°/, '150°']);
-  await expect(cards(page).filter({ hasText: '°' })).toHaveCount(2);
+  await expect(page.getByTestId('frame-lanes')).toHaveText(['0°', '', '', '', '150°']);
 });
 
 test('a tablet shows eight short frames either way up, and Fit shows all', async ({ page }) => {

@@ -36,11 +36,18 @@ test('a student builds a waving arm, smooths it, undoes that and plays it', asyn
     await slideToEnd(page, side);
     await closeSheetWith(page, 'Save');
   }
-  await expect(cards(page)).toContainText(['180°', /\D0°/]);
+  await expect(page.getByTestId('frame-lanes')).toHaveText(['180°', '0°']);
 
   await (await holdCard(page, cards(page).first())).up();
   await closeSheetWith(page, 'Smooth');
-  await expect(cards(page)).toContainText(['99°', '122°', '148°', '171°', '180°', /\D0°/]);
+  await expect(page.getByTestId('frame-lanes')).toHaveText([
+    '99°',
+    '122°',
+    '148°',
+    '171°',
+    '180°',
+    '0°',
+  ]);
   await page.getByTestId('undo').tap();
   await expect(cards(page)).toHaveCount(2);
 
@@ -56,7 +63,7 @@ test('a student builds a waving arm, smooths it, undoes that and plays it', asyn
 test('a swipe scrolls, and picks no card up', async ({ page }) => {
   await openStored(page, largeProject(200));
   const touch = await finger(page);
-  await touch.down(await centreOf(cards(page).nth(3)));
+  await touch.down(await centreOf(cards(page).nth(8)));
   await touch.moveTo({ x: 100 }, 4);
   await touch.up();
   await expect(cards(page).first()).not.toHaveAccessibleName(/^Frame 1,/);

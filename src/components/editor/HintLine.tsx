@@ -48,7 +48,7 @@ export function HintLine({ size: { hintHeight, wide } }: { size: EditorSize }) {
 
 function HintWords() {
   const { tablet } = useWindowShape();
-  const { text, asks, refused, whyNoPlay } = useHint();
+  const { text, asks, refused, aboutPlay } = useHint();
   const size = tablet ? 'body' : 'small';
   return (
     <View testID="hint" aria-live="polite" style={tablet ? styles.shrink : styles.grow}>
@@ -58,15 +58,15 @@ function HintWords() {
           bold={asks}
           color={refused ? 'warningText' : 'text'}
           tabular={!asks}
-          numberOfLines={(tablet ? 2 : 3) - (whyNoPlay ? 1 : 0)}
+          numberOfLines={(tablet ? 2 : 3) - (aboutPlay ? 1 : 0)}
         >
           {text}
         </Text>
       )}
       {refused && text && <Announcement text={text} />}
-      {whyNoPlay && (
+      {aboutPlay && (
         <Text size={size} color="secondary" numberOfLines={1}>
-          {whyNoPlay}
+          {aboutPlay}
         </Text>
       )}
     </View>

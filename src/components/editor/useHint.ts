@@ -17,7 +17,8 @@ interface Hint {
   /** It asks for something, where others only tell. */
   asks?: boolean;
   refused?: boolean;
-  whyNoPlay?: string;
+  /** A second line, about Play. */
+  aboutPlay?: string;
 }
 
 /** What is happening now or, if nothing is, the next step from an empty project to Play. */
@@ -39,14 +40,15 @@ export function useHint(): Hint {
   if (formula) return { text: formula };
 
   const needs = !connected ? 'needsRobot' : empty && 'needsFrame';
-  const whyNoPlay = needs ? t(`nextStep.${needs}`) : undefined;
+  const aboutPlay = needs ? t(`nextStep.${needs}`) : undefined;
   if (lastPose) {
     const { motor, target, index } = lastPose;
     const value = valueText(motor, target);
-    return { text: t('editor.posed', { label: motor.label, value, number: index + 1 }), whyNoPlay };
+    const text = t('editor.posed', { label: motor.label, value, number: index + 1 });
+    return { text, aboutPlay: aboutPlay ?? t('nextStep.play') };
   }
-  if (step === 'full') return { text: t('frame.full', { max: MAX_FRAMES }), whyNoPlay };
-  return { text: step === 'play' && needs ? null : t(`nextStep.${step}`), asks: true, whyNoPlay };
+  if (step === 'full') return { text: t('frame.full', { max: MAX_FRAMES }), aboutPlay };
+  return { text: step === 'play' && needs ? null : t(`nextStep.${step}`), asks: true, aboutPlay };
 }
 
 function robotNews({ leadingIn, missingTurns, motion }: PlayerState, practice: boolean) {

@@ -8,7 +8,6 @@ import { circle } from '@/components/ui/drawing/shape';
 import { useLivePlayhead } from '@/hooks/useAtPlayhead';
 import { SPEED, type Motor } from '@/lib/project/model';
 import { posedFrame } from '@/store/posing';
-import { useScrubbingStore } from '@/store/scrubbing';
 import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import type { KnobTrack } from './knobTrack';
@@ -23,9 +22,11 @@ export function Spokes({ motor, track }: { motor: Motor; track: KnobTrack }) {
   const reducedMotion = useReducedMotion();
   const spokes = useRef<MovingHandle>(null);
   const degrees = useRef(0);
+  const lastMs = useRef(0);
 
   useLivePlayhead('dials', (state, at) => {
-    const running = at.movedBy === 'play' || useScrubbingStore.getState().held || posedFrame(state);
+    const running = (at.movedBy && at.elapsedMs !== lastMs.current) || posedFrame(state);
+    lastMs.current = at.elapsedMs;
     if (reducedMotion || !running) return;
     degrees.current += (shownValue(state, at, motor) / SPEED.max) * DEGREES_A_STEP;
     spokes.current?.moveTo(Math.round(degrees.current % 360));

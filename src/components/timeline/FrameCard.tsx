@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
 import { openFrameMenu, openFrameSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
@@ -8,7 +8,8 @@ import { Drawing } from '@/components/ui/drawing/Drawing';
 import { formatSeconds } from '@/i18n/format';
 import { useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
-import { CardFace } from './CardFace';
+import { CardHeading, cardOutline } from './CardHeading';
+import { CardLanes } from './CardLanes';
 import type { Bounds } from './stripLayout';
 import type { StripSize } from './stripSize';
 import { tapFrame } from './tapFrame';
@@ -35,14 +36,11 @@ export const FrameCard = memo(function FrameCard(props: Props) {
   if (!facts) return null;
 
   const { number, frame, lanes, tooFast } = facts;
-  // In the order of what is shown, so that voice control finds the card by that.
   const spoken = [
     t('frame.title', { number }),
     t('amount.seconds', { amount: formatSeconds(frame.durationMs) }),
     frame.note,
-    ...lanes.map(
-      ({ motor, from, to }) => from !== to && `${valueText(motor, to)} (${motor.label})`,
-    ),
+    ...lanes.map(({ motor, from, to }) => from !== to && `${motor.label} ${valueText(motor, to)}`),
     tooFast && t('frame.tooFast'),
     selected && t('editor.selected'),
   ];
@@ -56,10 +54,23 @@ export const FrameCard = memo(function FrameCard(props: Props) {
         // A hold belongs to the strip's drag gesture, and must not end as a tap.
         delayLongPress={HOLD_MS}
         onLongPress={selecting ? undefined : () => {}}
-        style={[styles.card, { left, width }, lifted && styles.lifted]}
+        style={[
+          styles.card,
+          cardOutline(colors),
+          { left: left + 1, width: width - 2 },
+          lifted && styles.lifted,
+        ]}
       >
-        <CardFace facts={facts} width={width} size={size} t={t} />
+        <CardHeading facts={facts} width={width} size={size} t={t} />
       </Touch>
+      {/* Outside the button, whose words voice control takes for its name. */}
+      <View
+        testID="frame-lanes"
+        aria-hidden
+        style={[styles.card, styles.lanes, { left, width }, lifted && styles.lifted]}
+      >
+        <CardLanes lanes={lanes} width={width} size={size} />
+      </View>
       {!selecting && (
         <Touch
           label={t('frame.menu', { number })}
@@ -81,6 +92,7 @@ export const FrameCard = memo(function FrameCard(props: Props) {
 
 const styles = StyleSheet.create({
   card: { position: 'absolute', top: 0, bottom: 0 },
+  lanes: { pointerEvents: 'none' },
   lifted: { opacity: 0.25 },
   menu: { position: 'absolute', width: TARGET, height: TARGET },
 });

@@ -12,7 +12,8 @@ import { useEditorStore } from '@/store/editor';
 import { moveFrame } from '@/store/edits';
 import { useColors } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
-import { CardFace } from './CardFace';
+import { CardHeading, cardOutline } from './CardHeading';
+import { CardLanes } from './CardLanes';
 import { FrameCard } from './FrameCard';
 import { Highlight } from './Highlight';
 import type { StripProps } from './strip';
@@ -86,9 +87,10 @@ function HeldCard({
       testID="held-card"
       motion="slide"
       {...GLIDING}
-      style={[styles.held, bounds]}
+      style={[styles.held, cardOutline(colors), bounds]}
     >
-      {facts && <CardFace facts={facts} width={bounds.width} size={size} t={t} />}
+      {facts && <CardHeading facts={facts} width={bounds.width} size={size} t={t} />}
+      {facts && <CardLanes lanes={facts.lanes} width={bounds.width} size={size} />}
       <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.primaryText }]} />
     </MovingView>
   );

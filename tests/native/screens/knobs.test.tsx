@@ -28,7 +28,7 @@ test('a knob poses the frame under the playhead, within its limits, as one undo 
   await openProject(arm());
   await dragAlong('scrub', [middleOfCard(2)]);
   await turnKnob('S1', [20, 0], [60, 0], FAR_RIGHT);
-  expect(changes()).toEqual(['', '150° (S1)', '90° (S1)', '']);
+  expect(changes()).toEqual(['', 'S1 150°', 'S1 90°', '']);
   expect(textOf('elapsed')).toBe('2.00');
   sees(say(en.editor.posed, { label: 'S1', value: '150°', number: 2 }));
 
@@ -40,7 +40,7 @@ test('a knob poses the frame under the playhead, within its limits, as one undo 
 test('on an empty timeline a knob makes frame 1', async () => {
   await openProject(arm(0), { size: PHONE });
   await turnKnob('M1', FAR_LEFT);
-  expect(changes()).toEqual(['-100% (M1)']);
+  expect(changes()).toEqual(['M1 -100%']);
 });
 
 test('the frames that held the old angle can follow, and the offer then goes', async () => {
@@ -48,7 +48,7 @@ test('the frames that held the old angle can follow, and the offer then goes', a
   await turnKnob('S1', FAR_RIGHT);
   const offer = say(en.editor.alsoChangeFrames, { first: 2, last: 4 });
   await press(offer);
-  expect(changes()).toEqual(['150° (S1)', '', '', '']);
+  expect(changes()).toEqual(['S1 150°', '', '', '']);
   seesNo(offer);
 });
 
@@ -65,7 +65,7 @@ test('a screen reader turns a knob in steps', async () => {
   await nudge(knobOf('S1'), 'increment');
   await nudge(knobOf('S1'), 'increment');
   await nudge(knobOf('M1'), 'decrement');
-  expect(changes()).toEqual(['100° (S1),-5% (M1)']);
+  expect(changes()).toEqual(['S1 100°,M1 -5%']);
 });
 
 test('the robot follows from frame to frame, never with a wheel, until Stop', async () => {

@@ -118,7 +118,7 @@ test('Smooth splits a frame and keeps its length, as one step of undo', async ()
   await press(en.frame.smooth);
   expect(frameSeconds()).toHaveLength(5);
   expect(textOf('total')).toContain(seconds('2.00'));
-  expect(labelsOf('frame-card').at(-1)).toContain('180° (S1)');
+  expect(labelsOf('frame-card').at(-1)).toContain('S1 180°');
 
   await press('undo');
   expect(frameSeconds()).toEqual([2]);
