@@ -113,7 +113,7 @@ test('a gripper is tightened through the frames that hold it in 4 touches', asyn
     await button(page, 'Also change frames 3 to 5').tap();
   });
   expect(touches).toBeLessThanOrEqual(4);
-  await expect(card(page, 2)).toHaveAccessibleName(/59° \(Gripper\)/);
+  await expect(card(page, 2)).toHaveAccessibleName(/Gripper 59°/);
   for (const number of [3, 4, 5]) {
     await expect(card(page, number)).not.toHaveAccessibleName(/Gripper/);
   }
