@@ -1,50 +1,26 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 import type { Unit } from '@/lib/project/typedNumber';
-import { useColors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
-import { radius, TARGET, useWindowShape } from '@/theme/metrics';
+import { radius } from '@/theme/metrics';
 import { Text } from '../text/Text';
 import { Input } from './Input';
 import { StepButton } from './StepButton';
+import { useNumberField, type NumberFieldProps } from './useNumberField';
 
 const KEYBOARDS: Record<Unit, KeyboardTypeOptions> = {
   milliseconds: 'decimal-pad',
   degrees: 'number-pad',
   // Of the number keypads, only Android's has a minus sign.
-  percent: Platform.select({
-    android: 'numeric',
-    ios: 'numbers-and-punctuation',
-    default: 'default',
-  }),
+  percent: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
 };
 
-/** Room for the longest number and its unit. */
-const WIDTHS: Record<Unit, number> = { milliseconds: 92, degrees: 62, percent: 62 };
-
-interface Props {
-  label: string;
-  text: string;
-  unit: Unit;
-  /** Marks the field that the sheet's message is about. */
-  warned: boolean;
-  onType: (text: string) => void;
-  onFinish: () => void;
-  onStep: (direction: 1 | -1) => void;
-}
-
 /** A stepper around a field. */
-export function NumberField({ label, text, unit, warned, onType, onFinish, onStep }: Props) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { panelScale } = useWindowShape();
-  const look = {
-    width: 2 * TARGET + 2 + WIDTHS[unit] * panelScale,
-    borderColor: warned ? colors.warning : colors.outline,
-  };
+export function NumberField(props: NumberFieldProps) {
+  const { label, text, unit, onType, onFinish } = props;
+  const { panelScale, box, unitText, less, more } = useNumberField(props);
   return (
-    <View style={[styles.box, look]}>
-      <StepButton sign="−" label={t('field.less', { label })} onStep={() => onStep(-1)} />
+    <View style={[styles.box, box]}>
+      <StepButton {...less} />
       <Input
         aria-label={label}
         value={text}
@@ -57,9 +33,9 @@ export function NumberField({ label, text, unit, warned, onType, onFinish, onSte
         style={styles.input}
       />
       <Text color="secondary" maxFontSizeMultiplier={panelScale} style={styles.unit}>
-        {t(`unit.${unit}`)}
+        {unitText}
       </Text>
-      <StepButton sign="+" label={t('field.more', { label })} onStep={() => onStep(1)} />
+      <StepButton {...more} />
     </View>
   );
 }
