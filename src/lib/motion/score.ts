@@ -1,7 +1,7 @@
 import type { MotorCommand } from '@/lib/link/protocol';
 import { servosOf, valueIn, type Motor } from '@/lib/project/model';
 import { clamp } from '@/lib/range';
-import { toRobotValue } from './formula';
+import { blend, toRobotValue } from './formula';
 import { placeAt, startOf, valueAfter, valueAt, type Timeline } from './timeline';
 
 export interface ScoreOptions {
@@ -34,6 +34,8 @@ export interface Score {
   stepNear(timeMs: number): number;
   /** As the robot is told it. At `startMs` this is the pose that the score starts from. */
   angleAt(servo: Motor, timeMs: number): number;
+  /** The robot's angle, unrounded, at `count` evenly spaced times. */
+  anglesFrom(servo: Motor, firstMs: number, everyMs: number, count: number): number[];
   /** The frame that plays from `timeMs` on, so at an edge the one that starts there. */
   frameFrom(timeMs: number): PlayedFrame;
   /** 1 if the robot's angle rises in that frame, -1 if it falls, and 0 at rest or after the end. */
@@ -99,6 +101,13 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     return toRobotValue(servo, valueAt(timeline, servo, elapsedMs, looped));
   }
 
+  /** The robot's angle at the frame's start and at its end. After the score's end, a servo rests. */
+  function moveIn(servo: Motor, { place, looped, fromMs }: PlayedFrame) {
+    const from = toRobotValue(servo, valueAfter(timeline, servo, place - 1, looped));
+    const to = toRobotValue(servo, valueAfter(timeline, servo, place, looped));
+    return [from, fromMs < endMs ? to : from] as const;
+  }
+
   function speedsOf(motors: readonly Motor[], timeMs: number): MotorCommand[] {
     if (timeMs >= endMs) return motors.map((motor) => commandFor(motor, 0));
     const { place, looped } = frameFrom(timeMs);
@@ -133,12 +142,22 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
       ...speedsOf(dcMotorsSetAt(timeMs), timeMs),
     ],
     angleAt,
+    anglesFrom(servo, firstMs, everyMs, count) {
+      const angles: number[] = [];
+      for (let timeMs = firstMs; angles.length < count;) {
+        const frame = frameFrom(Math.min(timeMs, endMs));
+        const [from, to] = moveIn(servo, frame);
+        const untilMs = frame.fromMs < endMs ? frame.untilMs : Infinity;
+        for (; angles.length < count && timeMs < untilMs; timeMs += everyMs) {
+          angles.push(blend(from, to, timeMs - frame.fromMs, frame.untilMs - frame.fromMs));
+        }
+      }
+      return angles;
+    },
     frameFrom,
-    directionIn(servo, { place, looped, fromMs }) {
-      if (fromMs >= endMs) return 0;
-      const angleAfter = (at: number) =>
-        toRobotValue(servo, valueAfter(timeline, servo, at, looped));
-      return Math.sign(angleAfter(place) - angleAfter(place - 1));
+    directionIn(servo, frame) {
+      const [from, to] = moveIn(servo, frame);
+      return Math.sign(to - from);
     },
     stepNear(timeMs) {
       const boundedMs = clamp(timeMs, firstSampleMs, endMs);

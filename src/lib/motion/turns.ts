@@ -6,7 +6,7 @@ export interface Turn {
   /** As the robot is told it. */
   value: number;
   atMs: number;
-  /** When the move towards it begins, or the start of the search if that is later. */
+  /** When the move towards it begins, or the first frame of the search if that is later. */
   fromMs: number;
 }
 
@@ -14,7 +14,7 @@ export interface Turn {
 export function turnsBetween(score: Score, servo: Motor, fromMs: number, untilMs: number): Turn[] {
   const turns: Turn[] = [];
   let frame = score.frameFrom(fromMs);
-  let moveFromMs = fromMs;
+  let moveFromMs = frame.fromMs;
   let direction = score.directionIn(servo, frame);
   while (frame.fromMs <= untilMs && frame.fromMs < score.endMs()) {
     const atMs = frame.untilMs;

@@ -4,9 +4,8 @@ import type { MotorCommand } from '@/lib/link/protocol';
 import type { Score } from '@/lib/motion/score';
 import { turnsBetween } from '@/lib/motion/turns';
 import type { Motor } from '@/lib/project/model';
-import { timeToWrite } from './linkTime';
-import { findCandidates } from './lookAhead';
-import { inSendingOrder } from './sendingOrder';
+import { speedLeadMs, timeToWrite } from './linkTime';
+import { createLookAhead } from './lookAhead';
 import { createServoTrack, type ServoTrack } from './servoTrack';
 
 /** A sample this late is left out, whatever held it up. */
@@ -18,7 +17,7 @@ export interface Pacer {
   /** When the latest turning point that had to be given up was due. */
   lastMissMs(): number;
   /** Whether the score's last step is all handed out. Asked when `take` has just given nothing. */
-  isDone(): boolean;
+  isDone(nowMs: number): boolean;
 }
 
 /**
@@ -28,6 +27,7 @@ export interface Pacer {
 export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer {
   const tracks = score.servos.map((servo) => createServoTrack(score, servo));
   const trackOf = (port: Port) => tracks.find(({ servo }) => servo.port === port);
+  const lookAhead = createLookAhead(score, tracks);
   const speeds = new Map<Port, number>();
   let behind = false;
   /** Lines that go out next and in order: one step's, or when behind one frame's DC changes. */
@@ -38,15 +38,21 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
   let batchMs = score.startMs;
   /** Since when the link has been busy, or null: a late timer is not the link's fault. */
   let busySinceMs: number | null = score.startMs;
+  /** When behind, the time whose speeds are due. It never goes back, though the lead may shrink. */
+  let dueMs = score.startMs;
   let servosHadWrite = true;
 
-  for (const track of tracks) if (placed.includes(track.servo)) track.servedAtMs = score.startMs;
+  for (const track of tracks) track.isServed = placed.includes(track.servo);
 
   const changedSpeeds = (nowMs: number) =>
     score.speedsAt(nowMs).filter(({ port, value }) => speeds.get(port) !== value);
 
-  const hasRoom = (link: LinkSpeed) =>
-    timeToWrite(tracks.length, link, link.slowWriteMs) < score.stepMs;
+  /** By the frame's mean step, since one that the step does not divide ends with a short one. */
+  function hasRoom(nowMs: number, link: LinkSpeed): boolean {
+    const { fromMs, untilMs } = score.frameFrom(nowMs);
+    const steps = Math.ceil((untilMs - fromMs) / score.stepMs);
+    return steps * timeToWrite(tracks.length, link, link.slowWriteMs) < untilMs - fromMs;
+  }
 
   const owesTurn = ({ servo, reachedMs }: ServoTrack, byMs: number) =>
     turnsBetween(score, servo, reachedMs, byMs).some(({ atMs }) => atMs <= byMs);
@@ -78,7 +84,9 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
         .filter(({ port }) => (trackOf(port)?.reachedMs ?? 0) < batchMs);
     }
     // A link with room will catch up, so one slow moment is forgiven.
-    const patienceMs = hasRoom(link) ? STALE_MS : score.stepMs;
+    const patienceMs = hasRoom(nowMs, link)
+      ? STALE_MS
+      : Math.min(score.stepAfter(batchMs) - batchMs, score.stepMs);
     const waitedMs = nowMs - Math.max(batchMs, busySinceMs ?? nowMs);
     if (batch.length > 0 && waitedMs >= patienceMs) return fallBehind(nowMs, link, room);
     return takeFromBatch(nowMs, room);
@@ -93,24 +101,28 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
   }
 
   function takeMostUseful(nowMs: number, link: LinkSpeed, room: number): MotorCommand[] {
-    const samples = inSendingOrder(findCandidates(score, tracks, nowMs, link), nowMs, link);
-    const ended = nowMs >= score.endMs();
+    dueMs = Math.max(dueMs, nowMs + speedLeadMs(link));
+    const ended = dueMs >= score.endMs();
     // DC changes go first, but short frames can bring so many that the servos would never be served.
-    const servosFirst = !ended && !servosHadWrite && samples.some(({ isDue }) => isDue);
-    if (batch.length === 0 && batchMs < score.endMs() && !servosFirst) {
-      batch = ended ? score.speedsAt(nowMs) : changedSpeeds(nowMs);
-      batchMs = nowMs;
-    } else if (batch.length > 0) {
+    if (batch.length === 0 && !servosHadWrite && !ended) {
+      servosHadWrite = true;
+      const samples = lookAhead({ nowMs, link, room });
+      if (samples.length > 0) return samples;
+    }
+    if (batch.length > 0) {
       // On a slow robot a frame can end while its speeds still wait.
-      batch = score.speedsAt(nowMs).filter((dc) => batch.some(({ port }) => port === dc.port));
+      batch = score.speedsAt(dueMs).filter((dc) => batch.some(({ port }) => port === dc.port));
+    } else if (batchMs < score.endMs()) {
+      batch = ended ? score.speedsAt(dueMs) : changedSpeeds(dueMs);
+      batchMs = dueMs;
     }
     const dcLines = takeFromBatch(nowMs, room);
-    const servoLines = samples
-      .slice(0, room - dcLines.length)
-      .map((sample) => sample.track.send(sample, nowMs));
-    const lines = [...dcLines, ...servoLines];
-    servosHadWrite = servoLines.length > 0 || lines.length === 0;
-    if (lines.length === 0 && hasRoom(link)) behind = false;
+    const lines = [...dcLines, ...lookAhead({ nowMs, link, room: room - dcLines.length })];
+    servosHadWrite = dcLines.length < room;
+    if (lines.length === 0 && !ended && hasRoom(nowMs, link)) {
+      behind = false;
+      batchMs = nowMs;
+    }
     return lines;
   }
 
@@ -121,6 +133,6 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
       return lines;
     },
     lastMissMs: () => Math.max(...tracks.map((track) => track.lastMissMs)),
-    isDone: () => batchMs >= score.endMs(),
+    isDone: (nowMs) => Math.min(nowMs, batchMs) >= score.endMs(),
   };
 }

@@ -38,7 +38,7 @@ export function scoreMotion(score: Score, channel: Channel, clock: Clock): Score
         originMs: clock.now() - startMs,
       };
       const lines = playing.pacer.take(nowMs(), link, room);
-      return lines.length === 0 && playing.pacer.isDone() ? null : lines;
+      return lines.length === 0 && playing.pacer.isDone(nowMs()) ? null : lines;
     },
     speedOf: (port, inMs) =>
       (playing && score.speedsAt(nowMs() + inMs).find((dc) => dc.port === port)?.value) ?? 0,

@@ -27,20 +27,33 @@ export function createServoTrack(score: Score, servo: Motor) {
     held: score.angleAt(servo, score.startMs),
     /** Everything up to this time in the score has been sent or left out. */
     reachedMs: score.startMs,
-    servedAtMs: null as number | null,
+    isServed: false,
     /** Until then it is still on its way to a turning point. */
     busyUntilMs: -Infinity,
     /** Its turning points that were given up, and when the latest was due. */
     misses: 0,
     lastMissMs: -Infinity,
 
-    send({ value, atMs, deadlineMs }: Sample, nowMs: number): MotorCommand {
+    send({ value, atMs, deadlineMs }: Sample, arrivalMs: number): MotorCommand {
       const turningMs = (1000 * Math.abs(value - track.held)) / SERVO_DEGREES_PER_SECOND;
-      if (deadlineMs !== undefined) track.busyUntilMs = nowMs + turningMs;
+      if (deadlineMs !== undefined) track.busyUntilMs = arrivalMs + turningMs;
       track.held = value;
       track.reachedMs = Math.max(track.reachedMs, atMs);
-      track.servedAtMs = nowMs;
+      track.isServed = true;
       return { port: servo.port, value };
+    },
+
+    /** The sample at `atMs`, unless that would be no step, or one against its frame's direction. */
+    stepForward(atMs: number): Sample | null {
+      const value = score.angleAt(servo, atMs);
+      const direction = score.directionIn(servo, score.frameFrom(atMs - 1));
+      return atMs > track.reachedMs && (value - track.held) * direction > 0
+        ? { value, atMs }
+        : null;
+    },
+
+    firstSample(): Sample | null {
+      return track.isServed ? null : { value: track.held, atMs: track.reachedMs };
     },
 
     /** Gives up the turning points that would arrive too late, and lists the next few. */
@@ -72,10 +85,10 @@ export function createServoTrack(score: Score, servo: Motor) {
 
 /**
  * A turning point may be late as long as that leaves time for the next. Where the link has no such
- * time, only until the servo should be half way back, or it would move against the timeline.
+ * time, only until the servo should be a quarter of the way back, or the robot would lag.
  */
 function deadlineBefore(next: Turn | undefined, roundMs: number, mostLateMs: number): number {
   if (!next) return Infinity;
   const moveMs = next.atMs - next.fromMs;
-  return next.fromMs + Math.min(mostLateMs, roundMs <= moveMs ? moveMs : moveMs / 2);
+  return next.fromMs + Math.min(mostLateMs, roundMs <= moveMs ? moveMs : moveMs / 4);
 }
