@@ -31,16 +31,19 @@ test('a double tap on a card leaves the slider that comes up under it alone', as
     page,
     project(
       PORTS.servo.map((port) => motor(port)),
-      [[4000]],
+      Array(6).fill([4000]),
     ),
   );
-  await cards(page).press('Enter');
-  const slider = page.getByRole('slider', { name: 'S8 angle slider' });
-  const { x, y } = await centreOf(slider);
+  const card = await cards(page).first().boundingBox();
+  await cards(page).first().press('Enter');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeVisible();
+  const sliders = await Promise.all((await sheet.getByRole('slider').all()).map(centreOf));
+  const { x, y } = sliders.find((slider) => slider.y > card.y + 48);
   await button(page, 'Cancel').press('Enter');
-  await expect(slider).toBeHidden();
+  await expect(sheet).toBeHidden();
 
-  await doubleTap(page, { x: x - 100, y }, slider);
+  await doubleTap(page, { x: x - 100, y }, sheet);
   await closeSheetWith(page, 'Save');
   await expect(page.getByTestId('undo')).toBeDisabled();
 });
@@ -51,6 +54,13 @@ test('a double tap on the offer of a longer frame sets nothing else', async ({ p
   await openStored(page, project(motors, [[100, { S1: 180 }]]));
   await cards(page).press('Enter');
   const offer = await centreOf(button(page, 'Make it 0.25 s'));
+  await page.getByRole('slider', { name: 'M3 speed slider' }).evaluate((slider, y) => {
+    const { top, height } = slider.getBoundingClientRect();
+    let scroller = slider;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    // Now the slider lies behind the offer.
+    scroller.scrollTop += top + height / 2 - y;
+  }, offer.y);
   await doubleTap(page, offer, page.getByText('An arrow saves'));
   const texts = await page.getByRole('textbox').evaluateAll((all) => all.map(({ value }) => value));
   expect(texts).toEqual(['250', '', '180', '0', '0', '0', '0']);

@@ -22,7 +22,7 @@ test('a frame can be edited without a pointer', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeFocused();
   await page.getByRole('slider', { name: 'S1 angle slider' }).press('ArrowRight');
   await button(page, 'Save').press('Enter');
-  await expect(cards(page)).toContainText('91°');
+  await expect(cards(page)).toHaveAccessibleName(/S1 91°/);
   await expect(cards(page)).toBeFocused();
 
   await page.getByRole('slider', { name: 'Playhead' }).press('ArrowLeft');
@@ -59,7 +59,7 @@ for (const [way, leave] of [
     await leave(page);
     await button(page, 'Keep editing').tap();
     await button(page, 'Save').tap();
-    await expect(cards(page)).toContainText('120°');
+    await expect(cards(page)).toHaveAccessibleName(/S1 120°/);
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(page).toHaveURL(/project\/project-1$/);
   });

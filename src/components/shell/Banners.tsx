@@ -7,7 +7,7 @@ import { ProblemMessage } from '@/components/connection/ProblemMessage';
 import { useStillUnderFinger } from '@/components/ui/buttons/finger';
 import { Message } from '@/components/ui/text/Message';
 import { PanelText } from '@/components/ui/text/Text';
-import { connection, useConnectionStore } from '@/store/connection';
+import { useConnectionStore } from '@/store/connection';
 import { dismissNotice, useNoticeStore } from '@/store/notice';
 import { useSavingStore } from '@/store/storage';
 import { useColors } from '@/theme/colors';
