@@ -64,7 +64,7 @@ export const common = inEveryLanguage({
       empty: '請先輸入名稱。',
       tooLong: '太長了，最多只能有 {{max}} 個字。',
       clamped: '這裡只能填 {{min}} 到 {{max}}，所以改成 {{value}}。',
-      snapped: '每一格是 {{step}}，所以改成 {{value}}。',
+      snapped: '每次只能增減 {{step}}，所以改成 {{value}}。',
       unreadable: '看不懂這個數字，所以維持 {{value}}。請用阿拉伯數字輸入。',
       named: '{{label}}：{{warning}}',
       less: '減少{{label}}',
@@ -72,7 +72,7 @@ export const common = inEveryLanguage({
     },
     draft: {
       question: '你的修改還沒有儲存。',
-      discard: '捨棄',
+      discard: '不儲存',
       keep: '繼續編輯',
       refused: '還不能儲存。{{fault}}',
     },

@@ -94,7 +94,7 @@ export const projects = inEveryLanguage({
       deleteText: '「{{name}}」會移到「最近刪除」，{{days}} 天內都可以還原。',
       deleteConfirm: '刪除作品',
       missingTitle: '這裡沒有東西',
-      missingText: '這台裝置上沒有這個頁面或作品，請從清單挑選作品。',
+      missingText: '這部裝置上沒有這個頁面或作品，請從清單挑選作品。',
       backToList: '回到作品清單',
     },
     unopened: {
@@ -121,7 +121,7 @@ export const projects = inEveryLanguage({
       added_other: '已加入 {{count}} 個作品。',
       noneAdded: '沒有加入任何作品。',
       shareFailed: '無法分享作品。裝置的空間可能滿了，請清出一些空間再試。',
-      pickFailed: '無法從這台裝置取得檔案。請再試一次，或告訴老師。',
+      pickFailed: '無法從這部裝置取得檔案。請再試一次，或告訴老師。',
     },
     refusedFile: {
       empty: '「{{fileName}}」是空的。請對方再分享一次。',
@@ -130,7 +130,7 @@ export const projects = inEveryLanguage({
       oversized: '「{{fileName}}」超過 5 MB，作品不會這麼大。請選擇其他檔案。',
       newerFormat: '「{{fileName}}」來自較新的版本。請先更新 App。',
       wrongEncoding: '「{{fileName}}」裡有亂碼。請老師用 UTF-8 編碼重新儲存。',
-      unavailable: '無法讀取「{{fileName}}」。請先把它儲存到這台裝置，再試一次。',
+      unavailable: '無法讀取「{{fileName}}」。請先把它儲存到這部裝置，再試一次。',
     },
     unlisted: {
       title: '無法讀取你的作品',

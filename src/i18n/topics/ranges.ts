@@ -94,17 +94,17 @@ export const ranges = inEveryLanguage({
       ungroup: '解除重複',
     },
     tooFast: {
-      order: '「{{label}}」可能來不及在 {{seconds}} 秒內轉這麼多。',
-      repeat: '從影格 {{from}} 回來重複時，「{{label}}」可能來不及在 {{seconds}} 秒內轉這麼多。',
-      loop: '從影格 {{from}} 回來循環播放時，「{{label}}」可能來不及在 {{seconds}} 秒內轉這麼多。',
+      order: '「{{label}}」可能無法在 {{seconds}} 秒內轉到這個角度。',
+      repeat: '從影格 {{from}} 回來重複時，「{{label}}」可能無法在 {{seconds}} 秒內轉到這個角度。',
+      loop: '從影格 {{from}} 回來循環播放時，「{{label}}」可能無法在 {{seconds}} 秒內轉到這個角度。',
     },
     smoothRefusal: {
       nothingTurns: '這個影格沒有伺服馬達在轉，請先改一個角度。',
       tooShort: '請先把這個影格加長到至少 {{seconds}} 秒。',
       noRoom: '這樣會多出幾個影格，但時間軸已經滿了。請先刪除一些。',
       tooFast: '中段會快到伺服馬達跟不上，請先把這個影格加長。',
-      loopJumps: '從影格 {{from}} 回來循環播放時會猛轉一下。請先讓那個影格回到起始角度。',
-      repeatJumps: '從影格 {{from}} 回來重複時會猛轉一下。請先讓那個影格回到這個影格開始時的角度。',
+      loopJumps: '從影格 {{from}} 回來循環播放時會突然跳動。請先讓那個影格回到起始角度。',
+      repeatJumps: '從影格 {{from}} 回來重複時會突然跳動。請先讓那個影格回到這個影格開始時的角度。',
     },
   },
   zhHans: {

@@ -108,7 +108,7 @@ export const robot = inEveryLanguage({
   zhHant: {
     status: {
       off: '藍牙未開',
-      unauthorized: '未允許',
+      unauthorized: '沒有權限',
       idle: '未連線',
       scanning: '搜尋中',
       connecting: '連線中',
@@ -120,11 +120,11 @@ export const robot = inEveryLanguage({
       title: '連線',
       heading: '你的機器人',
       listHint: '打開機器人的電源並靠近一點，訊號格數最多的就是它。',
-      chooserHint: '打開機器人的電源，再從瀏覽器跳出的清單中選它。',
+      chooserHint: '打開機器人的電源，再從瀏覽器顯示的清單中選它。',
       find: '尋找我的機器人',
       searching: '搜尋中… {{seconds}} 秒',
       showAll: '顯示所有裝置',
-      unnamed: '沒有名稱',
+      unnamed: '未命名',
       usedLast: '上次使用',
       signal: '訊號 {{bars}} 格，滿格是 {{most}} 格',
       firmware: '韌體 {{version}}',
@@ -140,7 +140,7 @@ export const robot = inEveryLanguage({
       short: '模擬',
       use: '使用模擬機器人',
       hint: '這是 App 裡的模擬機器人，可以播放任何時間軸，真的馬達不會轉動。',
-      faults: '讓模擬機器人出狀況',
+      faults: '讓模擬機器人發生故障',
       silent: '不再回應',
       drop: '模擬斷線',
     },
@@ -151,13 +151,13 @@ export const robot = inEveryLanguage({
     },
     problem: {
       permissionDenied: {
-        title: '尚未允許使用藍牙',
+        title: '未獲准使用藍牙',
         text: 'App 需要藍牙才能找到機器人。請到設定裡允許，再回到這裡。',
       },
       radioOff: { title: '請開啟藍牙', text: '開啟後再找一次機器人。' },
       locationOff: {
         title: '請開啟定位服務',
-        text: '這台裝置要開啟定位才找得到藍牙機器人。App 不會使用你的位置。',
+        text: '這部裝置要開啟定位才找得到藍牙機器人。App 不會使用你的位置。',
       },
       noBluetooth: {
         title: '這裡無法使用藍牙',
@@ -165,7 +165,7 @@ export const robot = inEveryLanguage({
       },
       blocked: {
         title: '這個瀏覽器封鎖了藍牙',
-        text: '也可能是這台電腦沒有藍牙。請問問老師，或試試模擬機器人。',
+        text: '也可能是這部電腦沒有藍牙。請問問老師，或試試模擬機器人。',
       },
       needsHttps: {
         title: '藍牙需要 HTTPS',
@@ -174,15 +174,15 @@ export const robot = inEveryLanguage({
       scanFailed: { title: '無法開始搜尋', text: '請等半分鐘再試一次。' },
       nothingFound: {
         title: '找不到機器人',
-        text: '電源開了嗎？有沒有被別台平板連走？也可以試試「顯示所有裝置」。',
+        text: '電源開了嗎？是不是連上了其他平板？也可以試試「顯示所有裝置」。',
       },
       connectFailed: {
         title: '無法連線',
-        text: '請靠近一點，確認沒有別台平板在用這台機器人，再試一次。',
+        text: '請靠近一點，確認沒有其他平板正在使用這個機器人，再試一次。',
       },
       notARobot: {
         title: '這個裝置不是支援的機器人。',
-        text: '請改選別台。如果這是你的機器人，請關掉電源再打開，然後再試一次。',
+        text: '請選另一個。如果這是你的機器人，請關掉電源再打開，然後再試一次。',
       },
       disconnected: { title: '機器人已斷線', text: '你的作品都還在。請靠近一點，並檢查電池。' },
       reconnected: '已經重新連上，你的作品都還在。準備好就按「播放」。',
@@ -231,14 +231,14 @@ export const robot = inEveryLanguage({
       name: '模拟机器人',
       short: '模拟',
       use: '使用模拟机器人',
-      hint: '应用里自带的虚拟机器人，可以用来练习播放时间轴，真实的电机不会转。',
+      hint: '应用里自带的模拟机器人，可以用来练习播放时间轴，真实的电机不会转。',
       faults: '让模拟机器人出故障',
-      silent: '停止应答',
+      silent: '不再回应',
       drop: '模拟掉线',
     },
     messages: {
       title: '通信记录',
-      hint: '应用最近发送（→）和机器人应答（←）的消息，新的排在前面。',
+      hint: '应用最近发送（→）和机器人回复（←）的消息，新的排在前面。',
       empty: '还没有发送过消息。',
     },
     problem: {
@@ -281,7 +281,7 @@ export const robot = inEveryLanguage({
     },
     alert: {
       switchOff: { title: '请给机器人关机', text: '应用没能让它停下，电机可能还在转。' },
-      checkBattery: { title: '机器人不应答了', text: '请检查电池，然后重新播放。' },
+      checkBattery: { title: '机器人没有回应了', text: '请检查电池，然后重新播放。' },
       refused: {
         motor: '机器人无法转动“{{label}}”（{{port}}）',
         port: '机器人无法转动 {{port}} 上的电机',
