@@ -38,6 +38,12 @@ test('a new frame that changes three motors costs four touches', async ({ page }
   expect(touches()).toBe(4);
 });
 
+test('a tap on a knob opens its motor, as a tap on the rest of the tile does', async ({ page }) => {
+  await openStored(page, arm([[1000]]));
+  await page.getByTestId('motor-knob').first().tap();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Edit motor');
+});
+
 test('the frames that held an angle follow it for one more touch', async ({ page }) => {
   await openStored(page, arm([...Array(4).fill([1000]), [1000, { S3: 150 }]]));
   await dragKnob(page, 2, -200, 200);
