@@ -24,7 +24,7 @@ import { useRangeLength } from './useRangeLength';
 
 /** The window widths, at the usual text size, from which more and more fits in the row. */
 const MEDIUM = 730;
-const WIDE = 1000;
+const WIDE = 1080;
 const WIDEST = 1240;
 
 function useRoom() {
