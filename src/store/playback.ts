@@ -13,7 +13,7 @@ export const player = createPlayer({
   onChange: (state) => usePlaybackStore.setState(state),
 });
 
-export function isRunning(kind: MotionKind): boolean {
+function isRunning(kind: MotionKind): boolean {
   return usePlaybackStore.getState().motion === kind;
 }
 

@@ -39,7 +39,7 @@ export function createSafeFile<Value>(
     return { main: contents[0], tmp: contents[1], bak: contents[2] };
   }
 
-  function judge(copies: Copies): Survey<Value> {
+  function surveyOf(copies: Copies): Survey<Value> {
     const survey = surveyCopies(copies, codec);
     const { newest, fault } = survey;
     const hasMain = copies.main !== undefined;
@@ -67,9 +67,9 @@ export function createSafeFile<Value>(
     paths,
 
     openFrom: (contents) =>
-      judge({ main: contents.get(main), tmp: contents.get(tmp), bak: contents.get(bak) }),
+      surveyOf({ main: contents.get(main), tmp: contents.get(tmp), bak: contents.get(bak) }),
 
-    open: async () => judge(await readCopies()),
+    open: async () => surveyOf(await readCopies()),
 
     async recover() {
       tidy ??= await tidyUp();
