@@ -135,6 +135,16 @@ describe('repeats', () => {
     expect([rig.clock.pendingTimers(), rig.alertsEver()]).toEqual([0, []]);
   });
 
+  it('of a zero in frame after frame are not taken for tries that failed', async () => {
+    const frames = Array.from({ length: 40 }, (_, at) => [100, { S1: 91 + at }]);
+    for (const angle of [105, 108, 111]) {
+      const answer = spoilOnce([`S,S1,${angle}`]);
+      const rig = await playbackRig({ link: LINKS.unacknowledged, stepMs: 50, answer });
+      await rig.playToEnd(timeline([motor('S1'), motor('M1')], frames));
+      expect(rig.board.valueOf('S1')).toBe(130);
+    }
+  });
+
   it('of a zero that is always refused give way to STOP', async () => {
     const rig = await playbackRig({
       answer: (line, run) => (line === 'D,M1,0' ? 'ERR,1' : run(line)),

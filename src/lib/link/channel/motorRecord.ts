@@ -17,10 +17,12 @@ type SpeedOf = (port: Port, inMs?: number) => number | undefined;
 
 interface Wanted extends MotorCommand {
   sentAt: number;
-  tries: number;
+  retries: number;
   /** Since when the robot may hold some other value. */
   doubtedAt: number | null;
 }
+
+const isDoubted = ({ doubtedAt }: Wanted) => doubtedAt !== null;
 
 export type MotorRecord = ReturnType<typeof createMotorRecord>;
 
@@ -30,8 +32,8 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
   /** ERR replies in a row, within this motion. */
   const refusals = new Map<Port, number>();
 
-  const mayRetry = ({ doubtedAt, tries }: Wanted, patienceMs = 0) =>
-    doubtedAt !== null && clock.now() - doubtedAt >= patienceMs && tries < MOST_TRIES;
+  const mayRetry = ({ doubtedAt, retries }: Wanted, patienceMs = 0) =>
+    doubtedAt !== null && clock.now() - doubtedAt >= patienceMs && 1 + retries < MOST_TRIES;
 
   const speeds = () => [...wanted.values()].filter(({ port }) => isDcPort(port));
   /** A new speed must not wait behind one that is only kept alive. */
@@ -53,7 +55,7 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
   function accepted({ port, value }: MotorCommand, isMoving: boolean) {
     const motor = wanted.get(port);
     // After the motion the tries run out, or a poor link could keep the motors in doubt for ever.
-    if (motor?.value === value && isMoving) motor.tries = 0;
+    if (motor?.value === value && isMoving) motor.retries = 0;
     // A robot that refuses every speed may still take a zero.
     if (isDcPort(port) && value === 0) return;
     if (!refusals.has(port)) onEvent({ type: 'accepted', port });
@@ -71,8 +73,9 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
   return {
     sent({ port, value }: MotorCommand) {
       const before = wanted.get(port);
-      const tries = before?.value === value ? before.tries + 1 : 1;
-      wanted.set(port, { port, value, sentAt: clock.now(), tries, doubtedAt: null });
+      // A value that the timeline itself repeats has not failed.
+      const retries = before?.value === value ? before.retries + (isDoubted(before) ? 1 : 0) : 0;
+      wanted.set(port, { port, value, sentAt: clock.now(), retries, doubtedAt: null });
     },
 
     learn({ lines, complete }: Account, isMoving: boolean) {
@@ -100,7 +103,7 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
     /** Whether this value has had all its tries in vain. */
     hasGivenUp({ port, value }: MotorCommand) {
       const motor = wanted.get(port);
-      return motor?.value === value && motor.doubtedAt !== null && !mayRetry(motor);
+      return motor?.value === value && isDoubted(motor) && !mayRetry(motor);
     },
 
     beginMotion: () => refusals.clear(),
