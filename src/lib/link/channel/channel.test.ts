@@ -175,6 +175,18 @@ describe('a port that the robot refuses', () => {
     expect(await alertsAfterTrying('S5')).toEqual(['M3']);
   });
 
+  it('is named again by a second test of the same frame', async () => {
+    const rig = await playbackRig({
+      answer: (line, run) => (line.includes('S5') ? 'ERR,PORT' : run(line)),
+    });
+    for (let test = 0; test < 2; test++) {
+      rig.player.testFrame(timeline([motor('S5')], [[500, { S5: 30 }]]), 0);
+      await rig.clock.advance(2000);
+      expect(rig.alerts()).toEqual(['S5']);
+      rig.connection.dismiss('S5');
+    }
+  });
+
   it('does not keep the other motors from playing', async () => {
     const answer = (line, run) => (line.includes('S5') ? 'ERR,PORT' : run(line));
     const rig = await playbackRig({ link: LINKS.typical, answer });

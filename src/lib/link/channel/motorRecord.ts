@@ -34,6 +34,7 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
 
   const mayRetry = ({ doubtedAt, retries }: Wanted, patienceMs = 0) =>
     doubtedAt !== null && clock.now() - doubtedAt >= patienceMs && 1 + retries < MOST_TRIES;
+  const isGivenUp = (motor: Wanted) => isDoubted(motor) && !mayRetry(motor);
 
   const speeds = () => [...wanted.values()].filter(({ port }) => isDcPort(port));
   /** A new speed must not wait behind one that is only kept alive. */
@@ -103,10 +104,17 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
     /** Whether this value has had all its tries in vain. */
     hasGivenUp({ port, value }: MotorCommand) {
       const motor = wanted.get(port);
-      return motor?.value === value && isDoubted(motor) && !mayRetry(motor);
+      return motor?.value === value && isGivenUp(motor);
     },
 
-    beginMotion: () => refusals.clear(),
+    /** Each motion has its own tries. A value that had none left waits until a motion asks for it. */
+    beginMotion() {
+      refusals.clear();
+      for (const motor of wanted.values()) {
+        if (isGivenUp(motor)) wanted.delete(motor.port);
+        else motor.retries = 0;
+      }
+    },
     forgetAll: () => wanted.clear(),
     forgetSpeeds: () => speeds().forEach(({ port }) => wanted.delete(port)),
   };
