@@ -127,6 +127,16 @@ describe('repeats', () => {
     expect(new Set(rig.values('M1'))).toEqual(new Set([-20]));
   });
 
+  it('set a wheel going again whose pause fell within a restart', async () => {
+    const rig = await playbackRig({ link: LINKS.typical });
+    const frames = [[1500, { M1: 60 }], [600], [10_000, { M1: 60 }]];
+    rig.player.play(timeline([motor('M1')], frames), { loop: false });
+    await rig.clock.advance(900);
+    rig.board.restart(900);
+    await rig.clock.advance(2500);
+    expect(rig.board.valueOf('M1')).toBe(60);
+  });
+
   it('come to an end on a link that keeps losing replies', async () => {
     let replies = 0;
     const answer = losingReplies((line) => line.startsWith('S,') && ++replies % 3 === 0);

@@ -121,7 +121,9 @@ export function createChannel(
       if (command === 'STOP') stopper.writingStop();
       if (typeof command === 'string') continue;
       lastSent.set(command.port, command.value);
-      motors.sent(command);
+      // A zero written out of step is not the motion's, which may still count on its last speed.
+      if (outbox.isInStep()) motors.sent(command);
+      else motors.overruled(command.port);
       wheels.sent(command);
     }
     outbox.write(lines);

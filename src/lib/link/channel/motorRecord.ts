@@ -79,6 +79,8 @@ export function createMotorRecord(clock: Clock, onEvent: (event: ChannelEvent) =
       wanted.set(port, { port, value, sentAt: clock.now(), retries, doubtedAt: null });
     },
 
+    overruled: (port: Port) => doubt([wanted.get(port)]),
+
     learn({ lines, complete }: Account, isMoving: boolean) {
       if (!complete) return doubt(wanted.values());
       for (const { command, reply } of lines) {
