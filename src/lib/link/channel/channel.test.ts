@@ -229,6 +229,22 @@ describe('silence', () => {
     },
   );
 
+  it('is over when a slow robot answers HELLO after a restart', async () => {
+    const rig = await playbackRig({ link: LINKS.typical, lineMs: 270 });
+    rig.player.play(timeline([motor('S1')], [[10_000, { S1: 0 }]]), { loop: false });
+    await rig.clock.advance(1000);
+    rig.board.restart(1000);
+    await rig.clock.advance(12_000);
+    expect([rig.board.valueOf('S1'), rig.alertsEver()]).toEqual([0, []]);
+  });
+
+  it('is reported of a robot that restarts at every motor line', async () => {
+    const rig = await playbackRig({ answer: losingReplies((line) => line.startsWith('S,')) });
+    rig.player.play(timeline([motor('S1')], [[10_000, { S1: 0 }]]), { loop: false });
+    await rig.clock.advance(4000);
+    expect([rig.alertsEver(), rig.states.at(-1).motion]).toEqual([['checkBattery'], null]);
+  });
+
   it('in one direction only does not hold back a wheel’s zero', async () => {
     let mute = false;
     const rig = await playbackRig({ answer: losingReplies(() => mute) });

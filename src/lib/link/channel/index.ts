@@ -58,7 +58,8 @@ export function createChannel(
   const stopListening = transport.onLine((line) => {
     const reply = parseReply(line);
     if (!reply) return;
-    if (reply.type !== 'handshake') {
+    if (reply.type === 'handshake') silence.heardHello();
+    else {
       silence.reset();
       if (wasSilent) onEvent({ type: 'answering' });
       wasSilent = false;

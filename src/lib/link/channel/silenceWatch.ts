@@ -16,12 +16,19 @@ interface SilenceOptions {
 /** Notices a robot that answers no line for 3 s, and paces the asking after it. */
 export function createSilenceWatch({ clock, replyLimitMs, onSilent, onMayAsk }: SilenceOptions) {
   let quietSince: number | null = null;
+  let cameBack = false;
   let cancelLimit: Cancel | undefined;
   let cancelPause: Cancel | undefined;
 
   function endPause() {
     cancelPause?.();
     cancelPause = undefined;
+  }
+
+  function endWait() {
+    quietSince = null;
+    cancelLimit?.();
+    endPause();
   }
 
   return {
@@ -44,10 +51,15 @@ export function createSilenceWatch({ clock, replyLimitMs, onSilent, onMayAsk }: 
       });
     },
     mayAsk: () => !cancelPause,
+    /** It is back, and gets the time anew. Only once: on a flat battery every motor line restarts it. */
+    heardHello() {
+      if (cameBack || quietSince === null) return;
+      cameBack = true;
+      endWait();
+    },
     reset() {
-      quietSince = null;
-      cancelLimit?.();
-      endPause();
+      cameBack = false;
+      endWait();
     },
   };
 }
