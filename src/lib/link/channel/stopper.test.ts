@@ -53,6 +53,15 @@ describe('Stop', () => {
     expect(tries.map(({ atMs }) => atMs)).toEqual([500, 800, 1100]);
   });
 
+  it.each([120, 250, 500])('says so to a student who taps it every %i ms', async (everyMs) => {
+    const rig = await driving(() => null);
+    for (let atMs = 0; atMs < 1000; atMs += everyMs) {
+      rig.stop();
+      await rig.clock.advance(everyMs);
+    }
+    expect(rig.alerts()).toEqual(['switchOff']);
+  });
+
   it('gives up on a robot that always refuses STOP', async () => {
     const rig = await driving((line, run) => (line === 'STOP' ? 'ERR,1' : run(line)));
     rig.stop();

@@ -38,7 +38,10 @@ export function createStopper(onOutcome: (delivered: boolean) => void) {
 
     /** Stops that overlap share the outcome of the latest. */
     begin(next: Stop): Promise<boolean> {
-      stop = { ...next, tries: 0, unanswered: 0, reported: false };
+      // Taps count as tries, or a student who keeps tapping would never be warned.
+      const unanswered = stop && !stop.reported ? stop.unanswered : 0;
+      const urgent = next.hurried || (next.urgent && unanswered < UNANSWERED_TRIES);
+      stop = { ...next, urgent, tries: 0, unanswered, reported: false };
       return new Promise((resolve) => callers.push(resolve));
     },
 
