@@ -55,14 +55,15 @@ export function createLedger(clock: Clock) {
       unaccounted.push(...lines);
     },
 
-    /** Gives the line that the reply is most likely for, which may be later than the one it goes to. */
-    credit(reply: Reply): Line | undefined {
+    /** The reply goes to the oldest line, though it is most likely for one that is still awaited. */
+    credit(reply: Reply): { oldest: Line; likeliest: Line } | null {
       const likeliest = awaited().find((line) => mayAnswer(reply, line));
       if (likeliest) likeliest.awaited = false;
       const at = unanswered.findIndex((line) => mayAnswer(reply, line));
       const oldest = unanswered.splice(0, at + 1).at(-1);
-      if (oldest) oldest.reply = reply;
-      return likeliest ?? oldest;
+      if (!oldest) return null;
+      oldest.reply = reply;
+      return { oldest, likeliest: likeliest ?? oldest };
     },
 
     stopAwaiting() {

@@ -21,6 +21,8 @@ export function createLinkMeter(clock: Clock) {
   const waits: number[] = [];
   let wroteAt: number | undefined;
   let answeredAt = -Infinity;
+  /** Until the replies are counted, a quick answer to a retry may be a slow one to the first try. */
+  let possibleWaitMs = 0;
 
   function record(measurements: number[], since: number) {
     if (measurements.push(clock.now() - since) > MEMORY) measurements.shift();
@@ -37,7 +39,8 @@ export function createLinkMeter(clock: Clock) {
       };
     },
     /** How long this robot's next reply is worth waiting for. */
-    replyLimitMs: () => clamp(2 * Math.max(...waits), REPLY_LIMIT_MS.min, REPLY_LIMIT_MS.max),
+    replyLimitMs: () =>
+      clamp(2 * Math.max(possibleWaitMs, ...waits), REPLY_LIMIT_MS.min, REPLY_LIMIT_MS.max),
     wrote() {
       wroteAt = clock.now();
     },
@@ -49,10 +52,14 @@ export function createLinkMeter(clock: Clock) {
     timedOut() {
       wroteAt = undefined;
     },
-    answered(writtenAt: number) {
+    answered(writtenAt: number, earliestAt: number) {
       record(roundTrips, writtenAt);
       record(waits, Math.max(writtenAt, answeredAt));
+      possibleWaitMs = clock.now() - Math.max(earliestAt, answeredAt);
       answeredAt = clock.now();
+    },
+    accounted() {
+      possibleWaitMs = 0;
     },
   };
 }

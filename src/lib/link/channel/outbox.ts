@@ -59,6 +59,7 @@ export function createOutbox(options: OutboxOptions) {
       cancelLimit = clock.after(meter.replyLimitMs(), timeOut);
     const account = ledger.settle();
     if (account) {
+      meter.accounted();
       size.learn(account);
       options.onAccount(account);
     }
@@ -95,9 +96,9 @@ export function createOutbox(options: OutboxOptions) {
       writer.write(commands.map(lineOf).join(''));
     },
     hear(reply: Reply) {
-      const line = ledger.credit(reply);
-      if (!line) return;
-      meter.answered(line.writtenAt);
+      const credited = ledger.credit(reply);
+      if (!credited) return;
+      meter.answered(credited.likeliest.writtenAt, credited.oldest.writtenAt);
       update();
     },
     close() {

@@ -111,6 +111,12 @@ describe('Stop', () => {
     },
   );
 
+  it('is not heaped on a robot that answered the handshake quickly but is slow', async () => {
+    const slow = { link: LINKS.fast, lineMs: 700, repliesFirst: true };
+    const rig = await playbackRig({ ...slow, connectingMs: 4500 });
+    expect([rig.player.mayBeMoving(), rig.alertsEver()]).toEqual([false, []]);
+  });
+
   it('sends STOP on each tap, and gives overlapping taps one outcome', async () => {
     const rig = await playbackRig({ link: LINKS.slow });
     const stops = [rig.connection.channel().stop(), rig.connection.channel().stop()];
