@@ -79,6 +79,24 @@ describe('on a link that cannot keep up', () => {
     expect(rig.values('S8').at(-1)).toBe(100);
   });
 
+  it.each([1, 60, 150])(
+    'ends in the last pose if Loop goes off %i ms before the end',
+    async (beforeMs) => {
+      const rig = await playbackRig({ link: LINKS.slow, stepMs: 50 });
+      const frames = [
+        [500, pose(150, 60)],
+        [500, pose(30, 0)],
+        [500, pose(90, 0)],
+      ];
+      rig.player.play(timeline(twelve.slice(2, 9), frames), { loop: true });
+      await rig.clock.advance(1500 - beforeMs);
+      rig.player.setLoop(false);
+      await rig.clock.advance(2000);
+      expect(PORTS.servo.map(rig.board.valueOf)).toEqual(Array(8).fill(90));
+      expect([rig.board.turning(), rig.states.at(-1).motion]).toEqual([[], null]);
+    },
+  );
+
   it('puts STOP ahead of everything not yet written', async () => {
     const rig = await playbackRig({ link: LINKS.slow, stepMs: 20 });
     rig.player.play(full, { loop: true });

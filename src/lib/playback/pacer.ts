@@ -126,13 +126,26 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
     return lines;
   }
 
+  const isDone = (nowMs: number) => Math.min(nowMs, batchMs) >= score.endMs();
+
+  /** Loop may go off when a servo has already been sent on into the next pass. */
+  function takeLastPose(nowMs: number, room: number): MotorCommand[] {
+    const atMs = score.endMs();
+    return tracks
+      .map((track) => ({ track, value: score.angleAt(track.servo, atMs) }))
+      .filter(({ track, value }) => track.held !== value)
+      .slice(0, room)
+      .map(({ track, value }) => track.send({ value, atMs }, nowMs));
+  }
+
   return {
     take(nowMs, link, room) {
       const lines = (behind ? takeMostUseful : takeEveryLine)(nowMs, link, room);
+      if (lines.length === 0 && isDone(nowMs)) return takeLastPose(nowMs, room);
       busySinceMs = lines.length > 0 ? (busySinceMs ?? nowMs) : null;
       return lines;
     },
     lastMissMs: () => Math.max(...tracks.map((track) => track.lastMissMs)),
-    isDone: (nowMs) => Math.min(nowMs, batchMs) >= score.endMs(),
+    isDone,
   };
 }
