@@ -9,7 +9,7 @@ export interface ScoreOptions {
   fromFrame?: number;
   /** Ends the score there, whatever Loop says. */
   lastFrame?: number;
-  /** Servos that stand still throughout, and get one line at the start in place of samples. */
+  /** Servos that stand still throughout, and get one line before the start in place of samples. */
   placedOnce?: readonly Motor[];
 }
 
@@ -19,6 +19,7 @@ export interface ScoreOptions {
  */
 export interface Score {
   readonly servos: readonly Motor[];
+  readonly placedOnce: readonly Motor[];
   readonly dcMotors: readonly Motor[];
   readonly stepMs: number;
   /** The first step. It starts the DC motors and has no samples. */
@@ -125,6 +126,7 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
 
   return {
     servos,
+    placedOnce,
     dcMotors,
     stepMs,
     startMs,
@@ -135,7 +137,7 @@ export function createScore(timeline: Timeline, options: ScoreOptions): Score {
     },
     stepAfter: (timeMs) => (timeMs < endMs ? stepsAround(timeMs).after : Infinity),
     linesAt: (timeMs) => [
-      ...(timeMs === startMs ? placedOnce : sampled).map((servo) => ({
+      ...(timeMs === startMs ? [] : sampled).map((servo) => ({
         port: servo.port,
         value: angleAt(servo, timeMs),
       })),

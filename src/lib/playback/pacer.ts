@@ -31,9 +31,7 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
   const speeds = new Map<Port, number>();
   let behind = false;
   /** Lines that go out next and in order: one step's, or when behind one frame's DC changes. */
-  let batch = score
-    .linesAt(score.startMs)
-    .filter((line) => !placed.some(({ port }) => port === line.port));
+  let batch = score.linesAt(score.startMs);
   /** The time in the score that `batch` was made for. */
   let batchMs = score.startMs;
   /** Since when the link has been busy, or null: a late timer is not the link's fault. */

@@ -1,6 +1,7 @@
 import type { Clock } from '@/lib/clock';
 import type { Channel } from '@/lib/link/channel';
 import type { Position, Score } from '@/lib/motion/score';
+import type { Motor } from '@/lib/project/model';
 import { createGlide } from './glide';
 import type { Motion } from './motion';
 import { createPacer, type Pacer } from './pacer';
@@ -20,21 +21,28 @@ export interface ScoreMotion extends Motion {
  * clock, so late timers add no drift.
  */
 export function scoreMotion(score: Score, channel: Channel, clock: Clock): ScoreMotion {
-  const { servos, startMs, stepMs } = score;
+  const { servos, placedOnce, startMs, stepMs } = score;
   const leadIn = createGlide(channel, clock, stepMs);
   const startPose = servos.map((servo) => ({ servo, value: score.angleAt(servo, startMs) }));
+  let unplaced = startPose.filter(({ servo }) => placedOnce.includes(servo));
   let playing: { pacer: Pacer; originMs: number } | null = null;
 
   // Rounded to microseconds, or a timer that is exactly on time could look a hair early.
   const nowMs = () =>
     playing ? Math.round((clock.now() - playing.originMs) * 1000) / 1000 : startMs;
   const isLeadingIn = () => !playing && startPose.some(leadIn.isUnderWay);
+  const isPlaced = (servo: Motor) => leadIn.hasSent(servo) || placedOnce.includes(servo);
 
   return {
     take(link, room) {
       if (isLeadingIn()) return leadIn.take(startPose.filter(leadIn.isAway), link, room);
+      // Before the clock starts, or these lines would use up the time of the wheels.
+      unplaced = unplaced.filter(({ servo }) => !leadIn.hasSent(servo));
+      if (unplaced.length > 0) {
+        return unplaced.splice(0, room).map(({ servo, value }) => ({ port: servo.port, value }));
+      }
       playing ??= {
-        pacer: createPacer(score, servos.filter(leadIn.hasSent)),
+        pacer: createPacer(score, servos.filter(isPlaced)),
         originMs: clock.now() - startMs,
       };
       const lines = playing.pacer.take(nowMs(), link, room);

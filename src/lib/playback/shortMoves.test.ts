@@ -33,6 +33,16 @@ describe('Test frame', () => {
     expect([played.values('S1').at(-1), ...tested.values('S1')]).toEqual([80, 80]);
   });
 
+  it.each([100, 400])('runs a wheel for its %i ms after placing eight servos', async (forMs) => {
+    const rig = await playbackRig({ link: LINKS.typical, stepMs: 50 });
+    const motors = [...PORTS.servo, 'M1'].map((port) => motor(port));
+    rig.player.testFrame(timeline(motors, [[forMs, { M1: 60 }]]), 0);
+    await rig.clock.advance(2000);
+    expect(rig.values('M1')).toEqual([60, 0]);
+    const [start, end] = rig.arrivalsFor('M1');
+    expect(Math.abs(end.atMs - start.atMs - forMs)).toBeLessThan(LINKS.typical.intervalMs);
+  });
+
   it('reaches each of eight servos once on a slow link', async () => {
     const rig = await playbackRig({ link: LINKS.slow, stepMs: 20 });
     rig.player.testFrame(
