@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { PORTS } from '@/lib/kit';
 import { timelineOf } from '@/lib/motion/timeline';
-import { LINKS } from '../../../bench/link/linkModel';
+import { LINKS, ONE_LINE_LINK } from '../../../bench/link/linkModel';
 import { seededRandom } from '../../../bench/link/random';
 import { trackingError } from '../../../bench/link/trackingError';
 import { projectFor, WORKLOADS } from '../../../bench/link/workloads';
@@ -57,6 +57,26 @@ describe('on a link that cannot keep up', () => {
       ]),
     );
     expect(kinds(rig)).toMatch(/^DDDDS+DDDDS+DDDDS{0,2}$/);
+  });
+
+  it.each([
+    [{ link: ONE_LINE_LINK }, ['S1', 'S2'], 100],
+    [{ link: LINKS.typical, lineMs: 300 }, [], 400],
+    [{ link: LINKS.typical, lineMs: 300 }, [], 2400],
+  ])('runs two wheels for the same time: %j, servos %j, %i ms', async (robot, servos, forMs) => {
+    const rig = await playbackRig({ ...robot, stepMs: 50 });
+    const motors = [...servos, 'M1', 'M2'].map((port) => motor(port));
+    await rig.playToEnd(timeline(motors, [[forMs, pose(120, 60)]]));
+    const [left, right] = ['M1', 'M2']
+      .map(rig.arrivalsFor)
+      .map((lines) => lines.find(({ value }) => value === 0).atMs - lines[0].atMs);
+    expect(right).toBeCloseTo(left);
+  });
+
+  it('stops a wheel first, if its frame is over before the next could start', async () => {
+    const rig = await playbackRig({ link: LINKS.typical, lineMs: 700 });
+    await rig.playToEnd(timeline([motor('M1'), motor('M2')], [[200, pose(90, 60)]]));
+    expect(rig.lines()).toEqual(['D,M1,60', 'D,M1,0', 'D,M2,0', 'STOP']);
   });
 
   it('serves every servo even when DC changes alone would fill the link', async () => {

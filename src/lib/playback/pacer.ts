@@ -1,6 +1,6 @@
 import type { Port } from '@/lib/kit';
 import type { LinkSpeed } from '@/lib/link/channel';
-import type { MotorCommand } from '@/lib/link/protocol';
+import { isDcPort, type MotorCommand } from '@/lib/link/protocol';
 import type { Score } from '@/lib/motion/score';
 import { turnsBetween } from '@/lib/motion/turns';
 import type { Motor } from '@/lib/project/model';
@@ -92,10 +92,18 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
 
   function fallBehind(nowMs: number, link: LinkSpeed, room: number): MotorCommand[] {
     behind = true;
-    batch = [];
-    batchMs = -Infinity;
+    batch = batch.filter(({ port }) => isDcPort(port));
     servosHadWrite = true;
     return takeMostUseful(nowMs, link, room);
+  }
+
+  /** The rest of a frame's speeds follow, or a rover would swerve, unless that frame is long over. */
+  function speedsStillOwed(nowMs: number): MotorCommand[] {
+    const isStale = batchMs < score.endMs() && nowMs - STALE_MS >= score.frameFrom(batchMs).untilMs;
+    const owed = isStale
+      ? score.speedsAt(dueMs).filter(({ port, value }) => value !== (speeds.get(port) ?? 0))
+      : score.speedsAt(batchMs);
+    return owed.filter((dc) => batch.some(({ port }) => port === dc.port));
   }
 
   function takeMostUseful(nowMs: number, link: LinkSpeed, room: number): MotorCommand[] {
@@ -107,11 +115,9 @@ export function createPacer(score: Score, placed: readonly Motor[] = []): Pacer 
       const samples = lookAhead({ nowMs, link, room });
       if (samples.length > 0) return samples;
     }
-    if (batch.length > 0) {
-      // On a slow robot a frame can end while its speeds still wait.
-      batch = score.speedsAt(dueMs).filter((dc) => batch.some(({ port }) => port === dc.port));
-    } else if (batchMs < score.endMs()) {
-      batch = ended ? score.speedsAt(dueMs) : changedSpeeds(dueMs);
+    if (batch.length > 0) batch = speedsStillOwed(nowMs);
+    if (batch.length === 0) {
+      batch = ended && batchMs < score.endMs() ? score.speedsAt(dueMs) : changedSpeeds(dueMs);
       batchMs = dueMs;
     }
     const dcLines = takeFromBatch(nowMs, room);
