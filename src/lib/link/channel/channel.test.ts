@@ -197,6 +197,14 @@ describe('a port that the robot refuses', () => {
     }
   });
 
+  it('is named by a robot too slow to refuse it often within the move', async () => {
+    const answer = (line, run) => (line.includes('M3') ? 'ERR,PORT' : run(line));
+    const rig = await playbackRig({ link: LINKS.typical, lineMs: 400, answer });
+    rig.player.tryMotor(motor('M3'));
+    await rig.clock.advance(5000);
+    expect([rig.alerts(), rig.lines().at(-1)]).toEqual([['M3'], 'STOP']);
+  });
+
   it('does not keep the other motors from playing', async () => {
     const answer = (line, run) => (line.includes('S5') ? 'ERR,PORT' : run(line));
     const rig = await playbackRig({ link: LINKS.typical, answer });

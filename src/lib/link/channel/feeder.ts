@@ -1,6 +1,6 @@
 import type { Clock } from '@/lib/clock';
 import type { Port } from '@/lib/kit';
-import type { Command } from '../protocol';
+import { isDcPort, type Command } from '../protocol';
 import { KEEP_ALIVE_MS, type MotorRecord } from './motorRecord';
 import type { LinkSpeed } from './outbox';
 import type { Feed } from './types';
@@ -26,9 +26,11 @@ export function createFeeder(clock: Clock, motors: MotorRecord) {
         ...(fresh ?? []),
       ];
     }
-    if (fresh?.length !== 0) return fresh;
+    if (fresh?.length) return fresh;
 
     const spare = motors.repeats(speedOf, true);
+    // Angles can be made good after the motion, but a closing zero must have its tries before STOP.
+    if (!fresh && !spare.some(({ port }) => isDcPort(port))) return null;
     // A restart would go unnoticed while a motion has nothing to say.
     const isQuiet = spare.length === 0 && begun && clock.now() - gaveLinesAt >= KEEP_ALIVE_MS;
     return isQuiet ? ['HELLO'] : spare;
