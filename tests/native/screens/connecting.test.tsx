@@ -167,7 +167,7 @@ test('a refusal names the motor, each time that it is tried', async () => {
   const robot = await connect(await openProject(gripper));
   const { answer } = robot;
   robot.answer = (line) => (line.includes('S5') ? 'ERR,PORT' : answer(line));
-  for (const _ of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     await press('play');
     await wait(2000);
     sees('The robot will not move Gripper (S5)');
