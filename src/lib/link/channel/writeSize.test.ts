@@ -29,6 +29,22 @@ it('a half-duplex robot hears every line, even if Play comes straight after the 
   expect([motorLinesPerWrite(rig), rig.alertsEver()]).toEqual(['1111', []]);
 });
 
+/** Plays once, and gives the lines that the robot misread. */
+async function misreadLines(rig) {
+  rig.forgetLines();
+  await rig.playToEnd(full);
+  const written = new Set(['HELLO', ...rig.lines()]);
+  return rig.board.arrivals.filter(({ line }) => !written.has(line));
+}
+
+it('a robot that passes the trial but keeps losing lines stays at one', async () => {
+  const rig = await playbackRig({ link: ONE_LINE_LINK, lineMs: 30 });
+  const plays = [];
+  while (plays.length < 8) plays.push(await misreadLines(rig));
+  expect(plays[0]).not.toEqual([]);
+  expect(plays.slice(3).flat()).toEqual([]);
+});
+
 it('a slow robot gets one line at a time', async () => {
   const rig = await playbackRig({ link: LINKS.typical, lineMs: 300 });
   await rig.playToEnd(full);

@@ -7,8 +7,13 @@ const MOST_LINES = 2;
 const SLOWEST_ROUND_TRIP_MS = 200;
 /** Noise can spoil one. */
 const FIRST_TRIALS = 2;
-/** How many lines must go well before another trial. Each setback asks for four times as many. */
-const PROBATION_LINES = { min: 8, max: 128 };
+/**
+ * How many lines must go well before another trial, by the setbacks in a row. It rises steeply,
+ * since a robot that pauses before it replies can pass every trial and still be deaf meanwhile.
+ */
+const PROBATION_LINES = { first: 8, growth: 32 };
+/** A setback after this many lines that shared the link does not follow on from the last. */
+const PROVEN_LINES = 100;
 
 /**
  * Finds out whether this robot takes two lines in a write. One that is deaf while it replies loses
@@ -19,13 +24,14 @@ export function createWriteSize(roundTripMs: () => number) {
   let trialsLeft = FIRST_TRIALS;
   let probationLines = 0;
   let goodLines = 0;
+  let sharedLines = 0;
 
   const isQuick = () => roundTripMs() <= SLOWEST_ROUND_TRIP_MS;
 
   function setBack() {
-    const wasLongAgo = goodLines > 4 * probationLines;
-    probationLines = Math.min(wasLongAgo ? 0 : 4 * probationLines, PROBATION_LINES.max);
-    probationLines ||= PROBATION_LINES.min;
+    const isFirst = probationLines === 0 || sharedLines >= PROVEN_LINES;
+    probationLines = isFirst ? PROBATION_LINES.first : PROBATION_LINES.growth * probationLines;
+    sharedLines = 0;
     stage = 'single';
   }
 
@@ -48,11 +54,15 @@ export function createWriteSize(roundTripMs: () => number) {
 
     learn({ lines, complete }: Account) {
       const wentWell = complete && lines.every(({ reply }) => reply?.type !== 'error');
+      // A line that fails on its own shows noise or a restart, which explains the setbacks as well.
+      const failedAlone = stage === 'single' && !wentWell && lines[0]?.command !== 'HELLO';
+      if (failedAlone) probationLines = Math.min(probationLines, PROBATION_LINES.first);
       if (stage === 'onTrial') stage = wentWell ? 'double' : 'failedTrial';
       if (stage === 'double') trialsLeft = Infinity;
       const isGood = wentWell && isQuick();
       if (stage === 'double' && !isGood) setBack();
       goodLines = isGood ? goodLines + lines.length : 0;
+      if (stage === 'double' && lines.length > 1) sharedLines += lines.length;
     },
   };
 }
