@@ -3,8 +3,8 @@ import { createPretendBoard } from './pretendBoard';
 
 const PACKET_BYTES = 20;
 
-/** What a healthy robot reads as the app connects: the last two try two lines in one write. */
-export const CONNECTING_LINES = ['HELLO', 'STOP', 'HELLO', 'HELLO'];
+/** What a healthy robot reads as the app connects: the last three try several lines in one write. */
+export const CONNECTING_LINES = ['HELLO', 'STOP', 'HELLO', 'HELLO', 'HELLO'];
 
 export type Step = 'connect' | 'discover' | 'subscribe' | 'write' | 'disconnect';
 

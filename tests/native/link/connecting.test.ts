@@ -26,7 +26,11 @@ describe.each(BOTH_RADIOS)('connecting over %s', (_name, createLink) => {
     const { robot } = await connected(linkTo({ module }));
     const { uuid, write } = robot.characteristics.find((each) => each.takesLines);
     expect(robot.writes).toEqual(
-      ['HELLO\n', 'STOP\n', 'HELLO\nHELLO\n'].map((text) => ({ text, uuid, withResponse: write })),
+      ['HELLO\n', 'STOP\n', 'HELLO\n'.repeat(3)].map((text) => ({
+        text,
+        uuid,
+        withResponse: write,
+      })),
     );
   });
 

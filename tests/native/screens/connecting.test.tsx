@@ -159,7 +159,7 @@ test('Messages shows the lines each way, newest first, and keeps up', async () =
   expect(lines().slice(-4)).toEqual(['← OK', '→ STOP', '← OK,E301,1.2', '→ HELLO']);
   await press('emergency-stop');
   await wait(500);
-  expect(lines()).toHaveLength(10);
+  expect(lines()).toHaveLength(12);
 });
 
 test('a refusal names the motor, each time that it is tried', async () => {

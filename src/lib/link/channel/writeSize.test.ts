@@ -37,6 +37,11 @@ async function misreadLines(rig) {
   return rig.board.arrivals.filter(({ line }) => !written.has(line));
 }
 
+it('a robot whose pause lets a second HELLO through, but no motor line, fails the trial', async () => {
+  const rig = await playbackRig({ link: ONE_LINE_LINK, lineMs: 8 });
+  expect(await misreadLines(rig)).toEqual([]);
+});
+
 it('a robot that passes the trial but keeps losing lines stays at one', async () => {
   const rig = await playbackRig({ link: ONE_LINE_LINK, lineMs: 30 });
   const plays = [];

@@ -49,7 +49,8 @@ export function createWriteSize(roundTripMs: () => number) {
       if (!isQuick()) return [];
       stage = 'onTrial';
       trialsLeft--;
-      return ['HELLO', 'HELLO'];
+      // Three, since a second motor line is longer than a second HELLO.
+      return ['HELLO', 'HELLO', 'HELLO'];
     },
 
     learn({ lines, complete }: Account) {
