@@ -46,6 +46,15 @@ describe.each(EVERY_LINK)('a value that is not confirmed, on the %s link', (_nam
     expect([rig.board.valueOf('M1'), rig.alertsEver()]).toEqual([-20, []]);
   });
 
+  it('so is one among a stream of angles', async () => {
+    const rig = await playbackRig({ link, stepMs: 20, answer: spoilOnce(['D,M1,60'], 'ERR,1') });
+    const motors = [...PORTS.servo, 'M1'].map((port) => motor(port));
+    const pose = Object.fromEntries(PORTS.servo.map((port) => [port, 0]));
+    rig.player.play(timeline(motors, [[2000, { ...pose, M1: 60 }]]), { loop: false });
+    await rig.clock.advance(250);
+    expect(rig.board.valueOf('M1')).toBe(60);
+  });
+
   it('a zero that is lost among a stream of angles is found out', async () => {
     const rig = await playbackRig({ link, stepMs: 20, answer: spoilOnce(['D,M1,0']) });
     const sweep = (angle, M1) => ({

@@ -43,6 +43,7 @@ export function createLedger(clock: Clock) {
     isInStep,
     awaitedBytes: () => sumBy(awaited(), ({ command }) => lineOf(command).length),
     awaits: (command: 'HELLO' | 'STOP') => awaited().some((line) => line.command === command),
+    hasRefusal: () => unaccounted.some(({ reply }) => reply?.type === 'error'),
     unaccountedMs: () => clock.now() - (unaccounted[0]?.writtenAt ?? clock.now()),
 
     /** Call before the write, since a reply can overtake it. */

@@ -70,6 +70,7 @@ export function createOutbox(options: OutboxOptions) {
     size.lines() > 1 &&
     ledger.isInStep() &&
     !ledger.awaits('HELLO') &&
+    !ledger.hasRefusal() &&
     ledger.awaitedBytes() + WRITE_BYTES + RESERVED_BYTES <= RECEIVE_BUFFER_BYTES &&
     ledger.unaccountedMs() < COUNT_EVERY_MS;
 
