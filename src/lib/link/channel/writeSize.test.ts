@@ -63,3 +63,19 @@ it('a lost line brings it back to one, until the robot has shown again that it t
   await rig.playToEnd(full);
   expect(motorLinesPerWrite(rig)).toMatch(/^2+1{8}2{50}/);
 });
+
+it('spells of a crowded radio do not keep a healthy robot at one', async () => {
+  let stallMs = 0;
+  const rig = await playbackRig({ link: LINKS.typical, stallMs: () => stallMs });
+  rig.player.play(full, { loop: true });
+  for (let spell = 0; spell < 3; spell++) {
+    stallMs = 250;
+    await rig.clock.advance(2000);
+    stallMs = 0;
+    rig.forgetLines();
+    for (let s = 0; s < 20 && !motorLinesPerWrite(rig).includes('2'); s++) {
+      await rig.clock.advance(1000);
+    }
+    expect(motorLinesPerWrite(rig)).toMatch(/^1+2/);
+  }
+});

@@ -11,7 +11,7 @@ const FIRST_TRIALS = 2;
  * How many lines must go well before another trial, by the setbacks in a row. It rises steeply,
  * since a robot that pauses before it replies can pass every trial and still be deaf meanwhile.
  */
-const PROBATION_LINES = { first: 8, growth: 32 };
+const PROBATION_LINES = { first: 8, growth: 32, mostIfOnlySlow: 128 };
 /** A setback after this many lines that shared the link does not follow on from the last. */
 const PROVEN_LINES = 100;
 
@@ -28,9 +28,10 @@ export function createWriteSize(roundTripMs: () => number) {
 
   const isQuick = () => roundTripMs() <= SLOWEST_ROUND_TRIP_MS;
 
-  function setBack() {
+  function setBack(lostNothing: boolean) {
     const isFirst = probationLines === 0 || sharedLines >= PROVEN_LINES;
     probationLines = isFirst ? PROBATION_LINES.first : PROBATION_LINES.growth * probationLines;
+    if (lostNothing) probationLines = Math.min(probationLines, PROBATION_LINES.mostIfOnlySlow);
     sharedLines = 0;
     stage = 'single';
   }
@@ -61,7 +62,7 @@ export function createWriteSize(roundTripMs: () => number) {
       if (stage === 'onTrial') stage = wentWell ? 'double' : 'failedTrial';
       if (stage === 'double') trialsLeft = Infinity;
       const isGood = wentWell && isQuick();
-      if (stage === 'double' && !isGood) setBack();
+      if (stage === 'double' && !isGood) setBack(wentWell);
       goodLines = isGood ? goodLines + lines.length : 0;
       if (stage === 'double' && lines.length > 1) sharedLines += lines.length;
     },
