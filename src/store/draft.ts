@@ -19,24 +19,25 @@ function begin(pending: Pending) {
   editor.preview(pending);
 }
 
-/** The editor, with any typed text read into its draft. */
+/** The editor, with a held knob's pose saved and any typed text read into its draft. */
 function settled() {
+  editor.commitKnob();
   finishTyping();
   return useEditorStore.getState();
 }
 
 export function draftFrame(frameId: string) {
-  const frame = useEditorStore.getState().project.frames.find(({ id }) => id === frameId);
+  const frame = settled().project.frames.find(({ id }) => id === frameId);
   if (frame) begin({ by: 'sheet', frame });
 }
 
 export function draftMotor(motorId: string) {
-  const motor = useEditorStore.getState().project.motors.find(({ id }) => id === motorId);
+  const motor = settled().project.motors.find(({ id }) => id === motorId);
   if (motor) begin({ by: 'sheet', motor });
 }
 
 export function draftNewMotor(labelFor: (motor: Motor) => string) {
-  const motor = nextMotor(useEditorStore.getState().project, newId());
+  const motor = nextMotor(settled().project, newId());
   if (motor) begin({ by: 'sheet', motor: { ...motor, label: labelFor(motor) } });
 }
 

@@ -23,9 +23,7 @@ export function previewPose(motor: Motor, value: number) {
   if (frame) editor.preview({ by: 'knob', frame: withValue(frame, motor, fields) });
 }
 
-export function commitPose() {
-  if (posedFrame(useEditorStore.getState())) editor.commit();
-}
+export const commitPose = editor.commitKnob;
 
 export function cancelPose() {
   if (posedFrame(useEditorStore.getState())) editor.cancel();

@@ -44,6 +44,15 @@ describe('a pending edit', () => {
     expect(now()).toMatchObject({ pending: null, history: { undo: [] } });
   });
 
+  test('by a knob is what Undo takes back, and the knob stays on its frame', () => {
+    const { editor, now, preview, pose, angles } = open(90, 90);
+    pose(1, 120);
+    preview(0, 60);
+    editor.stepHistory('undo');
+    expect(angles()).toEqual([90, 120]);
+    expect(now().selection.frameId).toBe('frame-1');
+  });
+
   test('stays pending when it is refused', () => {
     const { editor, now } = open(90);
     editor.preview({ by: 'sheet', motor: { ...servo, label: '' } });
@@ -66,6 +75,14 @@ test('a selected range lasts until its frames change places', () => {
   expect(now().selection.range).toEqual({ first: 1, last: 2 });
   editor.run(deleteFrame('frame-1'));
   expect(now().selection.range).toBeNull();
+});
+
+test('selecting ends when Undo takes the only frame away', () => {
+  const { editor, now } = open();
+  editor.run(addFrame);
+  editor.select({ selecting: true });
+  editor.stepHistory('undo');
+  expect(now().selection.selecting).toBe(false);
 });
 
 describe('the frames that held the old angle', () => {

@@ -40,6 +40,8 @@ export interface Editor {
   preview(pending: Pending): void;
   /** Makes the pending edit one undo step. A refused one stays pending, and gives false. */
   commit(): boolean;
+  /** Commits a knob's edit. A command or Undo does so first, since it may come from another hand. */
+  commitKnob(): void;
   cancel(): void;
 }
 
@@ -87,33 +89,42 @@ export function createEditor({ newId, onChange }: EditorOptions): Editor {
     if (state.pending) set({ pending: null });
   }
 
+  function commit() {
+    const { pending } = state;
+    if (!pending) return false;
+    const refusal = pending.frame ? run(saveFrame(pending.frame)) : run(saveMotor(pending.motor));
+    if (!refusal) cancel();
+    return !refusal;
+  }
+
+  function commitKnob() {
+    if (state.pending?.by === 'knob') commit();
+  }
+
   return {
     open(project) {
       const history = histories.get(project.id) ?? EMPTY_HISTORY;
       set({ ...CLOSED, projectId: project.id, project, timeline: timelineOf(project), history });
     },
     close: () => set(CLOSED),
-    run,
+    run(command) {
+      commitKnob();
+      return run(command);
+    },
     stepHistory(direction) {
+      commitKnob();
       const taken = takeStep(state.history, direction);
       if (!taken) return;
       // Renaming is no undo step, and neither is starting or ending a selection.
       const project = { ...taken.project, name: state.project.name };
-      const { selecting } = state.selection;
+      const selecting = state.selection.selecting && project.frames.length > 0;
       const range = selecting ? taken.selection.range : null;
       show({ project, selection: { ...taken.selection, selecting, range } }, taken.history, null);
     },
     select: (selection) => set({ selection: { ...state.selection, motorId: null, ...selection } }),
     preview: (pending) => set({ pending }),
-    commit() {
-      const { pending } = state;
-      if (!pending) return false;
-      if (pending.frame ? run(saveFrame(pending.frame)) : run(saveMotor(pending.motor))) {
-        return false;
-      }
-      cancel();
-      return true;
-    },
+    commit,
+    commitKnob,
     cancel,
   };
 }
