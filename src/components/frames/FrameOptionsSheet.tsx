@@ -5,6 +5,7 @@ import { smoothRefusalText } from '@/components/ranges/wayInText';
 import { StaleSheet } from '@/components/routing/StaleSheet';
 import { MenuItem } from '@/components/ui/buttons/MenuItem';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useCloseAnd } from '@/components/ui/sheets/useCloseAnd';
 import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { NOTHING_SELECTED, refusalOf } from '@/lib/editor/command';
@@ -19,6 +20,7 @@ import { selectFrom } from '@/store/ranges';
 export function FrameOptionsSheet() {
   const { t } = useTranslation();
   const close = useGoBack();
+  const closeAnd = useCloseAnd();
   const connected = useConnected();
   const project = useOpenProject();
   const { frameId } = useLocalSearchParams<{ frameId: string }>();
@@ -31,11 +33,6 @@ export function FrameOptionsSheet() {
     selection: NOTHING_SELECTED,
   });
 
-  const closeAnd = (act: (frameId: string) => void) => () => {
-    close();
-    act(frameId);
-  };
-
   return (
     <Sheet title={t('frame.title', { number: index + 1 })} onClose={close}>
       <View>
@@ -43,7 +40,7 @@ export function FrameOptionsSheet() {
           icon="play"
           label={t('frame.playFromHere')}
           whyNot={!connected && t('nextStep.needsRobot')}
-          onPress={closeAnd(playFrom)}
+          onPress={closeAnd(() => playFrom(frameId))}
         />
         <MenuItem
           icon="select"
@@ -54,13 +51,13 @@ export function FrameOptionsSheet() {
           icon="smooth"
           label={t('frame.smooth')}
           whyNot={whyNotSmooth && smoothRefusalText(t, whyNotSmooth)}
-          onPress={closeAnd(smoothFrame)}
+          onPress={closeAnd(() => smoothFrame(frameId))}
         />
         <MenuItem
           icon="copy"
           label={t('common.duplicate')}
           whyNot={length >= MAX_FRAMES && t('frame.full', { max: MAX_FRAMES })}
-          onPress={closeAnd(duplicateFrame)}
+          onPress={closeAnd(() => duplicateFrame(frameId))}
         />
         <MenuItem
           icon="left"
@@ -74,7 +71,12 @@ export function FrameOptionsSheet() {
           whyNot={index === length - 1 && t('frame.isLast')}
           onPress={closeAnd(() => moveFrame(frameId, index + 1))}
         />
-        <MenuItem icon="delete" danger label={t('common.delete')} onPress={closeAnd(deleteFrame)} />
+        <MenuItem
+          icon="delete"
+          danger
+          label={t('common.delete')}
+          onPress={closeAnd(() => deleteFrame(frameId))}
+        />
       </View>
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useCloseAnd } from '@/components/ui/sheets/useCloseAnd';
 import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { Text } from '@/components/ui/text/Text';
 import { BIN_DAYS } from '@/lib/storage/bin';
@@ -12,11 +13,7 @@ import { shownName } from './shownName';
 export function DeleteProjectSheet({ project }: { project: StoredProject }) {
   const { t } = useTranslation();
   const close = useGoBack();
-
-  function confirm() {
-    close();
-    deleteProject(project.id);
-  }
+  const closeAnd = useCloseAnd();
 
   const footer = (
     <>
@@ -25,7 +22,7 @@ export function DeleteProjectSheet({ project }: { project: StoredProject }) {
         testID="confirm-delete"
         look="danger"
         label={t('projects.deleteConfirm')}
-        onPress={confirm}
+        onPress={closeAnd(() => deleteProject(project.id))}
         style={styles.rightHalf}
       />
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MenuItem } from '@/components/ui/buttons/MenuItem';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useCloseAnd } from '@/components/ui/sheets/useCloseAnd';
 import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { isUnopened, type StoredProject } from '@/lib/storage/projectFolder';
 import { addCopies } from '@/store/projects';
@@ -12,12 +13,8 @@ import { shownName } from './shownName';
 export function ProjectOptionsSheet({ project }: { project: StoredProject }) {
   const { t } = useTranslation();
   const close = useGoBack();
+  const closeAnd = useCloseAnd();
   const params = { id: project.id };
-
-  const closeAnd = (act: () => void) => () => {
-    close();
-    act();
-  };
 
   return (
     <Sheet title={shownName(t, project)} onClose={close}>

@@ -4,6 +4,7 @@ import { StaleSheet } from '@/components/routing/StaleSheet';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useCloseAnd } from '@/components/ui/sheets/useCloseAnd';
 import { useGoBack } from '@/components/ui/sheets/useGoBack';
 import { Hint } from '@/components/ui/text/Hint';
 import { Text } from '@/components/ui/text/Text';
@@ -29,16 +30,11 @@ export function RecentlyDeletedSheet() {
 
 function BinnedRow({ project, deletedAt }: BinnedProject) {
   const { t } = useTranslation();
-  const close = useGoBack();
+  const closeAnd = useCloseAnd();
   const name = shownName(t, project);
   const summary = isUnopened(project)
     ? t('unopened.title')
     : t('projects.frames', { count: project.frames.length });
-
-  function restore() {
-    close();
-    restoreProject(project);
-  }
 
   return (
     <Row>
@@ -51,7 +47,7 @@ function BinnedRow({ project, deletedAt }: BinnedProject) {
         icon="restore"
         label={t('bin.restore')}
         aria-label={t('bin.restoreNamed', { name })}
-        onPress={restore}
+        onPress={closeAnd(() => restoreProject(project))}
       />
     </Row>
   );

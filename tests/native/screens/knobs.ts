@@ -17,3 +17,12 @@ export function turnKnob(label, ...moves) {
     ]),
   );
 }
+
+/** The same for one move, with a finger that stays down. `fireGestureHandler` always lifts it. */
+export function holdKnob(label, [right, down]) {
+  const { onBegin, onUpdate } = getByGestureTestId(knobOf(label)).handlers;
+  return happen(() => {
+    onBegin({ absoluteX: 0, absoluteY: 0 });
+    onUpdate({ absoluteX: right, absoluteY: down });
+  });
+}

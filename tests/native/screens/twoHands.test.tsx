@@ -1,0 +1,51 @@
+// Touches that overlap, or that reach a busy app together.
+import { happen, launch } from './device';
+import { fireEvent } from 'expo-router/testing-library';
+import { en } from '@/i18n/strings';
+import { oneServo } from '../../support/projects';
+import { holdKnob } from './knobs';
+import {
+  angleOf,
+  control,
+  fieldText,
+  labelsOf,
+  openFrame,
+  openFrameMenu,
+  openProject,
+  press,
+} from './student';
+
+const FAR_RIGHT = [300, 300];
+
+function pressTwiceAtOnce(name) {
+  const target = control(name);
+  return happen(() => [1, 2].forEach(() => fireEvent.press(target)));
+}
+
+test('"+" under the other hand keeps the pose that a knob is holding', async () => {
+  await openProject(oneServo([1000, 90]));
+  await holdKnob('S1', FAR_RIGHT);
+  await press('add-frame');
+  expect(labelsOf('frame-card')).toEqual(['Frame 1, 1.00 s, S1 180°', 'Frame 2, 1.00 s']);
+});
+
+test('a frame that is opened while a knob is held has the knob’s angle', async () => {
+  await openProject(oneServo([1000, 90]));
+  await holdKnob('S1', FAR_RIGHT);
+  await openFrame(1);
+  expect(fieldText(angleOf('S1'))).toBe('180');
+});
+
+test('two taps on Duplicate in a frame’s menu make one copy', async () => {
+  await openProject(oneServo([1000, 90]));
+  await openFrameMenu(1);
+  await pressTwiceAtOnce(en.common.duplicate);
+  expect(labelsOf('frame-card')).toHaveLength(2);
+});
+
+test('two taps on Duplicate in a project’s menu make one copy', async () => {
+  await launch({ projects: [oneServo()] });
+  await press('project-menu');
+  await pressTwiceAtOnce(en.common.duplicate);
+  expect(labelsOf('project-card')).toHaveLength(2);
+});
