@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { MenuItem } from '@/components/ui/buttons/MenuItem';
 import { Row } from '@/components/ui/layout/Row';
@@ -12,7 +12,7 @@ import * as commands from '@/lib/editor/rangeCommands';
 import { STRETCH_REFUSALS } from '@/lib/project/stretch';
 import { useEditorStore } from '@/store/editor';
 import * as ranges from '@/store/ranges';
-import { space, textSizes } from '@/theme/metrics';
+import { space, textSizes, useWindowShape } from '@/theme/metrics';
 import { rangeTitle } from './groupText';
 import type { RangeSheetProps } from './RouteRange';
 import { ToolItem } from './ToolItem';
@@ -54,12 +54,12 @@ export function RangeOptionsSheet({ range }: RangeSheetProps) {
 /** These two leave the sheet open, to be pressed again. Their message has its room kept for it. */
 function TempoButtons({ range }: RangeSheetProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { panelScale } = useWindowShape();
   const length = useRangeLength(range);
   const lastRefusal = ranges.useRangeRefusal();
   const reason = STRETCH_REFUSALS.find((each) => each === lastRefusal);
   const refusal = reason && t(`rangeRefusal.${reason}`);
-  const lines = Math.ceil(2 * fontScale);
+  const lines = Math.ceil(2 * panelScale);
   useAnnouncement(refusal ?? length);
   return (
     <View style={styles.tempo}>
@@ -77,8 +77,9 @@ function TempoButtons({ range }: RangeSheetProps) {
       <Text
         role="status"
         size="small"
+        maxFontSizeMultiplier={panelScale}
         color={refusal ? 'warningText' : 'secondary'}
-        style={{ minHeight: lines * textSizes.small.lineHeight * fontScale }}
+        style={{ minHeight: lines * textSizes.small.lineHeight * panelScale }}
       >
         {refusal ?? t('range.tempoHint', { length })}
       </Text>

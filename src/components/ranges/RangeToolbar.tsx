@@ -115,7 +115,12 @@ function Tools() {
         </>
       )}
       {medium && (
-        <Tool testID="add-backwards" label={t('range.backwards')} onPress={addBackwards} />
+        <Tool
+          testID="add-backwards"
+          singleTap
+          label={t('range.backwards')}
+          onPress={addBackwards}
+        />
       )}
       {widest && (
         <>

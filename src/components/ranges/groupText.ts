@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { RangeRefusal } from '@/lib/editor/rangeCommands';
 import { MAX_FRAMES, type FrameRange, type Group } from '@/lib/project/model';
+import { isBlank } from '@/lib/project/typedText';
 
 export function rangeTitle(t: TFunction, { first, last }: FrameRange): string {
   return first === last
@@ -13,7 +14,7 @@ export function rangeRefusalText(t: TFunction, refusal: RangeRefusal | null): st
 }
 
 export function groupName(t: TFunction, { name }: Group): string {
-  return name || t('group.unnamed');
+  return isBlank(name) ? t('group.unnamed') : name;
 }
 
 /** "× 4" or, given the pass that is playing, "2 of 4". */

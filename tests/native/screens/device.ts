@@ -59,7 +59,7 @@ export async function launch({
 } = {}) {
   disk.reset(files);
   setSystemLanguages(systemLanguages);
-  const shape = { ...size, scale: 2, fontScale: 1 };
+  const shape = { scale: 2, fontScale: 1, ...size };
   Dimensions.set({ window: shape, screen: shape });
   const phone = installFakeBlePlx(bluetooth);
   await startApp();

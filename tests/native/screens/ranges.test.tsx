@@ -1,5 +1,13 @@
-import { forceQuitAndReopen, on, PHONE, pressAndroidBack, storedFile, wait } from './device';
-import { screen } from 'expo-router/testing-library';
+import {
+  forceQuitAndReopen,
+  happen,
+  on,
+  PHONE,
+  pressAndroidBack,
+  storedFile,
+  wait,
+} from './device';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { en } from '@/i18n/strings';
 import { oneServo, withGroups } from '../../support/projects';
 import { carrying, staircase, storedAngles } from '../../support/rangeTasks';
@@ -164,6 +172,27 @@ test('a double tap on the last frame keeps the range', async () => {
   await openProject(staircase(4));
   await touchEach('select', card(1), card(3), card(3));
   sees(say(en.range.title, { first: 1, last: 3 }));
+});
+
+test('a double tap on Add backwards does not retrace the way back too', async () => {
+  await openProject(staircase(2));
+  await press('select', 'select-all');
+  for (const timeStamp of [1000, 1150]) {
+    const tap = { timeStamp, nativeEvent: { pageX: 900, pageY: 400 } };
+    await happen(() => fireEvent.press(control('add-backwards'), tap));
+  }
+  expect(labelsOf('frame-card')).toHaveLength(4);
+});
+
+test('a repeat with an invisible name is shown as one with none', async () => {
+  await openProject(withGroups(staircase(2), [1, 2, 3, '\u3164']));
+  expect(textOf('group-bracket')).toBe(`${en.group.unnamed} × 3`);
+});
+
+test('with the largest system text, More keeps only three lines for its message', async () => {
+  await openProject(staircase(2), { size: { ...PHONE, fontScale: 3.5 } });
+  await press('select', 'select-all', 'range-more');
+  expect(screen.getByRole('status')).toHaveStyle({ minHeight: 3 * 28 });
 });
 
 on('android')('Back closes a sheet, then ends selecting, then leaves the project', async () => {
