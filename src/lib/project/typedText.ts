@@ -10,7 +10,7 @@ export function isBlank(text: string): boolean {
 }
 
 /** Code points, so that an emoji or a rare Chinese character counts once. */
-export function lengthOf(text: string): number {
+function lengthOf(text: string): number {
   return Array.from(text).length;
 }
 

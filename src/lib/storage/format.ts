@@ -3,7 +3,7 @@ import { LANGUAGE_CHOICES, SMOOTHING_STEPS_MS, type Settings } from '@/lib/setti
 import type { FileContent } from './fileStore';
 
 /** The newest format that this release can read. It reads every earlier one too. */
-export const FORMAT = 2;
+const FORMAT = 2;
 
 /** How one kind of value becomes the records of a file, and back. */
 export interface Codec<Value> {
