@@ -49,3 +49,10 @@ test('two taps on Duplicate in a project’s menu make one copy', async () => {
   await pressTwiceAtOnce(en.common.duplicate);
   expect(labelsOf('project-card')).toHaveLength(2);
 });
+
+test('two taps on Close leave the sheet, and not the project', async () => {
+  await openProject(oneServo([1000, 90]));
+  await openFrame(1);
+  await pressTwiceAtOnce(en.common.close);
+  expect(labelsOf('frame-card')).toHaveLength(1);
+});
