@@ -1,25 +1,28 @@
 import type { EditorState } from '@/lib/editor/editor';
-import { valueAfter, valueAt } from '@/lib/motion/timeline';
-import { valueIn, type Motor } from '@/lib/project/model';
+import { valueAfter, valueAt, type Timeline } from '@/lib/motion/timeline';
+import { valueIn, type Frame, type Motor } from '@/lib/project/model';
 import type { Playhead } from './playhead';
 import { posedFrame } from './posing';
 
-function posedValue(state: EditorState, motor: Motor): number | undefined {
-  const frame = posedFrame(state);
+function posedValue(frame: Frame | undefined, motor: Motor): number | undefined {
   const value = frame && valueIn(frame, motor);
   return value && !value.hold ? value.target : undefined;
 }
 
 /** What a motor's tile shows: its value at the playhead, or where a held knob has it. */
 export function shownValue(state: EditorState, at: Playhead, motor: Motor): number {
-  return posedValue(state, motor) ?? valueAt(state.timeline, motor, at.elapsedMs, at.looped);
+  return (
+    posedValue(posedFrame(state), motor) ?? valueAt(state.timeline, motor, at.elapsedMs, at.looped)
+  );
 }
 
-/** Every motor's value at the end of `place`, as a held knob has it. */
-export function shownPoseAfter(state: EditorState, place: number): number[] {
-  const { timeline } = state;
-  const posed = timeline.frames[place]?.id === posedFrame(state)?.id;
-  return timeline.motors.map(
-    (motor) => (posed ? posedValue(state, motor) : undefined) ?? valueAfter(timeline, motor, place),
-  );
+/** A motor's value at the end of `place`, with the frame that a held knob has `posed` in its place. */
+export function shownValueAfter(
+  timeline: Timeline,
+  posed: Frame | undefined,
+  motor: Motor,
+  place: number,
+): number {
+  const frame = timeline.frames[place]?.id === posed?.id ? posed : undefined;
+  return posedValue(frame, motor) ?? valueAfter(timeline, motor, place);
 }

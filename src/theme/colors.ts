@@ -1,4 +1,5 @@
-import { Appearance } from 'react-native';
+import { memoize } from 'es-toolkit';
+import { Appearance, StyleSheet } from 'react-native';
 import type { Port } from '@/lib/kit';
 import { sharedReading } from './sharedReading';
 
@@ -69,6 +70,16 @@ export const PORT_COLORS: Record<Port, string> = {
 
 const readColors = () => (Appearance.getColorScheme() === 'dark' ? dark : light);
 
-export const useColors = sharedReading(readColors, (onChange) =>
+export const [useColors, ColorsProvider] = sharedReading(readColors, (onChange) =>
   Appearance.addChangeListener(onChange),
 );
+
+/** A hook for a style sheet with colours, made once for each theme. An inline style costs more. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  stylesIn: (colors: Colors) => Styles,
+) {
+  const sheetIn = memoize((colors: Colors) => StyleSheet.create(stylesIn(colors)));
+  return function useStyles(): Styles {
+    return sheetIn(useColors());
+  };
+}

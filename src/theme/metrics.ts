@@ -15,6 +15,6 @@ function readWindowShape() {
   return { width, height, panelScale, tablet, uprightPhone, sidewaysPhone, gutter };
 }
 
-export const useWindowShape = sharedReading(readWindowShape, (onChange) =>
+export const [useWindowShape, WindowShapeProvider] = sharedReading(readWindowShape, (onChange) =>
   Dimensions.addEventListener('change', onChange),
 );

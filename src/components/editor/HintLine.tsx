@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/components/ui/text/useAnnouncement';
+import { useQuickT } from '@/i18n/quickT';
 import type { LastPose } from '@/lib/editor/heldAngle';
 import { startPractising, useConnected } from '@/store/connection';
 import { useEditorStore } from '@/store/editor';
@@ -17,7 +17,7 @@ import { useHint } from './useHint';
 
 /** Its height is fixed, so that no hint moves the ruler. */
 export function HintLine({ size: { hintHeight, wide } }: { size: EditorSize }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { tablet, panelScale } = useWindowShape();
   const connected = useConnected();
   const held = useEditorStore(({ lastPose, selection }) =>
@@ -79,7 +79,7 @@ function Announcement({ text }: { text: string }) {
 }
 
 function AlsoChangeButton({ index, heldCount }: LastPose) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const [first, last] = [index + 2, index + 1 + heldCount];
   return (
     <Button

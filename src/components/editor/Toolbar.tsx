@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StopButton } from '@/components/connection/StopButton';
 import { RangeToolbar } from '@/components/ranges/RangeToolbar';
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
+import { useQuickT } from '@/i18n/quickT';
 import { useConnected } from '@/store/connection';
 import { useEditorStore } from '@/store/editor';
 import { toggleLoop } from '@/store/edits';
@@ -40,7 +40,7 @@ export function Toolbar({ wide }: { wide: boolean }) {
 }
 
 function PlayButtons({ wide }: { wide: boolean }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { tablet } = useWindowShape();
   const connected = useConnected();
   const loop = useEditorStore(({ project }) => project.loop);
@@ -79,7 +79,7 @@ function PlayButtons({ wide }: { wide: boolean }) {
 }
 
 function TimeReadout({ wide }: { wide: boolean }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const totalMs = useEditorStore(({ timeline }) => timeline.totalMs);
   const total = t('amount.seconds', { amount: formatSeconds(totalMs) });
   // Two lines beside five buttons leave no room for larger text.

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { useKeyPress } from '@/components/ui/keys/keyboard';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
+import { useQuickT } from '@/i18n/quickT';
 import type { Direction } from '@/lib/editor/history';
 import { stepHistory, useEditorStore } from '@/store/editor';
 
@@ -15,7 +15,7 @@ export function UndoButtons() {
 }
 
 function HistoryButton({ direction }: { direction: Direction }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const sheetOpen = useSheetOpen();
   const available = useEditorStore((state) => state.history[direction].length > 0) && !sheetOpen;
 

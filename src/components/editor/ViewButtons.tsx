@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useQuickT } from '@/i18n/quickT';
 import { useEditorStore } from '@/store/editor';
 import { toggleFit, useFit } from '@/store/fit';
 import { endSelecting, startSelecting } from '@/store/ranges';
@@ -7,7 +7,7 @@ import { SwitchButton } from './SwitchButton';
 const useNoFrames = () => useEditorStore(({ project }) => project.frames.length === 0);
 
 export function SelectButton({ iconOnly }: { iconOnly?: boolean }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const selecting = useEditorStore(({ selection }) => selection.selecting);
   return (
     <SwitchButton
@@ -23,7 +23,7 @@ export function SelectButton({ iconOnly }: { iconOnly?: boolean }) {
 }
 
 export function FitButton({ iconOnly }: { iconOnly?: boolean }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const fit = useFit();
   return (
     <SwitchButton

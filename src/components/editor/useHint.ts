@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { valueText } from '@/components/motors/valueText';
 import { rangeRefusalText } from '@/components/ranges/groupText';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
+import { useQuickT } from '@/i18n/quickT';
 import type { EditorState } from '@/lib/editor/editor';
 import { movesAnything } from '@/lib/motion/movesAnything';
 import type { PlayerState } from '@/lib/playback/player';
@@ -23,7 +23,7 @@ interface Hint {
 
 /** What is happening now or, if nothing is, the next step from an empty project to Play. */
 export function useHint(): Hint {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const connected = useConnected();
   const practice = useConnectionStore((state) => state.practice);
   const robot = usePlaybackStore((state) => robotNews(state, practice));

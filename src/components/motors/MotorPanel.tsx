@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openMotorSheet } from '@/components/routing/editorSheets';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
 import { Hint } from '@/components/ui/text/Hint';
+import { useQuickT } from '@/i18n/quickT';
 import { MAX_MOTORS } from '@/lib/project/model';
 import { useEditorStore } from '@/store/editor';
 import { AllValues } from './AllValues';
@@ -13,7 +13,7 @@ import { createRowScroller } from './rowScroller';
 import { TILE_GAP, type TileGrid } from './tileGrid';
 
 export function MotorPanel({ grid }: { grid: TileGrid }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const motors = useEditorStore((state) => state.project.motors);
   const [scroller] = useState(createRowScroller);
   const { width, height, columns, viewHeight } = grid;
@@ -30,7 +30,7 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
         contentStyle={styles.tiles}
       >
         {motors.map((motor) => (
-          <MotorTile key={motor.id} motor={motor} size={grid} t={t} />
+          <MotorTile key={motor.id} motor={motor} size={grid} />
         ))}
         <AddSlot
           testID="add-motor"

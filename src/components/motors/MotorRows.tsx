@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/text/Icon';
 import { Text } from '@/components/ui/text/Text';
+import { useQuickT } from '@/i18n/quickT';
 import { clamp } from '@/lib/range';
 import { useEditorStore } from '@/store/editor';
 import { posedFrame } from '@/store/posing';
@@ -85,7 +85,7 @@ export function MotorRows({ scroller, rows, hasKnobs, style, contentStyle, child
 }
 
 function MoreBelow({ amount }: { amount: number }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const colors = useColors();
   return (
     <View testID="more-below" style={[styles.more, { backgroundColor: colors.metal }]}>

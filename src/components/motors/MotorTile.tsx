@@ -1,9 +1,9 @@
-import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { openMotorSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
+import { useQuickT } from '@/i18n/quickT';
 import { valueAt } from '@/lib/motion/timeline';
 import type { Motor } from '@/lib/project/model';
 import { Knob } from './Knob';
@@ -15,11 +15,10 @@ import { valueText } from './valueText';
 interface Props {
   motor: Motor;
   size: TileSize;
-  /** Handed down, since `useTranslation` is slow to set up. */
-  t: TFunction;
 }
 
-export const MotorTile = memo(function MotorTile({ motor, size, t }: Props) {
+export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
+  const t = useQuickT();
   // What is spoken waits for a held knob to be let go, so turning one does not render its tile.
   const value = useAtPlayhead('resting', ({ timeline }, at) =>
     Math.round(valueAt(timeline, motor, at.elapsedMs, at.looped)),

@@ -41,7 +41,7 @@ export function TileFace({ motor, typeName, size, track }: Props) {
       <Drawing width={width} height={height} shapes={tileShapes(track, size, motor, colors)} />
       <Caption
         at={{ left: space.sm, top: space.xs, width: portWidth }}
-        color={colors.secondary}
+        color="secondary"
         scale={scale}
         bold
       >
@@ -50,7 +50,7 @@ export function TileFace({ motor, typeName, size, track }: Props) {
       {!compact && (
         <Caption
           at={atRight(space.xs, inner - portWidth)}
-          color={colors.secondary}
+          color="secondary"
           scale={scale}
           align="right"
         >
@@ -59,7 +59,6 @@ export function TileFace({ motor, typeName, size, track }: Props) {
       )}
       <Caption
         at={{ left: space.sm, top: foot, width: inner - (compact ? 0 : readoutWidth) }}
-        color={colors.text}
         scale={scale}
         size={textSize}
         bold
@@ -69,7 +68,7 @@ export function TileFace({ motor, typeName, size, track }: Props) {
       </Caption>
       <Caption
         at={atRight(compact ? space.xs : foot, readoutWidth)}
-        color={colors.primaryText}
+        color="primaryText"
         scale={scale}
         size={textSize}
         align="right"

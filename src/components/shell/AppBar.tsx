@@ -1,5 +1,4 @@
 import { router, useSegments } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
 import { StopButton } from '@/components/connection/StopButton';
@@ -8,13 +7,14 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { PanelText, Text } from '@/components/ui/text/Text';
 import { useSheetOpen } from '@/hooks/useSheetOpen';
+import { useQuickT } from '@/i18n/quickT';
 import { useEditorStore } from '@/store/editor';
 import { space, useWindowShape } from '@/theme/metrics';
 import { WindowControlsGap } from './WindowControlsGap';
 
 /** Stands above every screen and sheet, so that Emergency stop is always one tap away. */
 export function AppBar() {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { tablet, sidewaysPhone, uprightPhone, gutter } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();

@@ -9,9 +9,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/components/ui/keys/keyboardRoom';
 import { EmptyState } from '@/components/ui/text/EmptyState';
+import { QuickTProvider } from '@/i18n/quickT';
 import { startApp, useLifecycleStore } from '@/store/lifecycle';
-import { useColors } from '@/theme/colors';
+import { ColorsProvider, useColors } from '@/theme/colors';
 import { FONT_FILES } from '@/theme/fonts';
+import { WindowShapeProvider } from '@/theme/metrics';
 import { AppBar } from './AppBar';
 import { Banners } from './Banners';
 import { ErrorScreen } from './ErrorScreen';
@@ -19,6 +21,18 @@ import { StayAwake } from './StayAwake';
 import { usePageLanguage } from './usePageLanguage';
 
 export function AppRoot() {
+  return (
+    <ColorsProvider>
+      <WindowShapeProvider>
+        <QuickTProvider>
+          <App />
+        </QuickTProvider>
+      </WindowShapeProvider>
+    </ColorsProvider>
+  );
+}
+
+function App() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -1,27 +1,31 @@
-import type { TFunction } from 'i18next';
 import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import type { Shape } from '@/components/ui/drawing/shape';
 import { formatSeconds } from '@/i18n/format';
+import { useQuickT } from '@/i18n/quickT';
 import { useColors, type Colors } from '@/theme/colors';
 import { radius, space, textSizes } from '@/theme/metrics';
+import type { CardFacts } from './cardFacts';
 import { DIGIT_WIDTH, type StripSize } from './stripSize';
-import type { CardFacts } from './useCardFacts';
 
 const WARNING_WIDTH = 20;
 
-interface Props {
-  facts: CardFacts;
-  width: number;
-  size: StripSize;
-  t: TFunction;
-}
-
 export function cardOutline({ card, border }: Colors) {
-  return { borderWidth: 1, borderRadius: radius.sm, borderColor: border, backgroundColor: card };
+  return {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    borderColor: border,
+    backgroundColor: card,
+  } as const;
 }
 
-export function CardHeading({ facts: { number, frame, tooFast }, width, size, t }: Props) {
+export function CardHeading({ card, size }: { card: CardFacts; size: StripSize }) {
+  const { index, width, frame, tooFast } = card;
+  const number = index + 1;
+  const t = useQuickT();
   const colors = useColors();
   const { headerHeight, narrow, panelScale: scale } = size;
   const lineHeight = textSizes.small.lineHeight * scale;
@@ -42,18 +46,14 @@ export function CardHeading({ facts: { number, frame, tooFast }, width, size, t 
           shapes={warningSign(space.sm + 7, noteAt.top + lineHeight / 2, colors)}
         />
       )}
-      <Caption at={onLine(0, 0)} color={colors.text} scale={scale} bold>
+      <Caption at={onLine(0, 0)} scale={scale} bold>
         {number}
       </Caption>
-      <Caption
-        at={narrow ? onLine(1, 0) : onLine(0, numberWidth)}
-        color={colors.secondary}
-        scale={scale}
-      >
+      <Caption at={narrow ? onLine(1, 0) : onLine(0, numberWidth)} color="secondary" scale={scale}>
         {t('amount.seconds', { amount: formatSeconds(frame.durationMs) })}
       </Caption>
       {frame.note !== '' && (
-        <Caption typed at={noteAt} color={colors.text} scale={scale}>
+        <Caption typed at={noteAt} scale={scale}>
           {frame.note}
         </Caption>
       )}

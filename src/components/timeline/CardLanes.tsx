@@ -1,57 +1,89 @@
+import { isEqual, sumBy } from 'es-toolkit';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
 import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { roundedBox } from '@/components/ui/drawing/shape';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
-import { laneShape } from './laneShapes';
-import type { StripSize } from './stripSize';
-import type { CardFacts } from './useCardFacts';
+import type { CardFacts } from './cardFacts';
+import { cardCurves } from './laneShapes';
+import { LIFTED_OPACITY, type StripSize } from './stripSize';
 
 /** Wide enough for "180°" and "-100%". */
 const PILL = { servo: 40, dc: 50, height: 20 };
 
 interface Props {
-  lanes: CardFacts['lanes'];
-  width: number;
+  /** Neighbours, from left to right. */
+  cards: CardFacts[];
   size: StripSize;
+  /** Also draws the dots of each card's menu button. */
+  menus?: boolean;
+  lifted?: boolean;
 }
 
-/** One frame's part of every curve, with a number where it changes: one picture and one text. */
-export function CardLanes({ lanes, width, size }: Props) {
+/**
+ * The curves over some cards, with a number where one changes: one picture, and a text for each card.
+ * It lies outside the cards' buttons, whose words voice control takes for their names.
+ */
+export const CardLanes = memo(function CardLanes({ cards, size, menus, lifted }: Props) {
   const colors = useColors();
-  const { headerHeight, laneHeight, cardHeight, panelScale: scale } = size;
-  const column = {
-    left: width - PILL.dc * scale - space.xs,
-    top: headerHeight,
-    width: PILL.dc * scale,
-  };
-  const pillHeight = Math.min(PILL.height * scale, laneHeight - 2);
-
-  const curves = lanes.map(({ motor, from, to }, lane) =>
-    laneShape(size, motor, lane, [
-      { x: 0, value: motor.type === 'servo' ? from : to },
-      { x: width, value: to },
-    ]),
-  );
-  const pills = lanes.map(({ motor, from, to }, lane) => {
-    const pillWidth = PILL[motor.type] * scale;
-    const top = headerHeight + (lane + 0.5) * laneHeight - pillHeight / 2;
-    const left = column.left + (column.width - pillWidth) / 2;
-    return from === to ? '' : roundedBox(left, top, pillWidth, pillHeight, radius.sm);
-  });
+  const left = cards[0]?.left ?? 0;
+  const width = sumBy(cards, (card) => card.width);
+  const placed = cards.map((card) => ({ ...card, left: card.left - left }));
+  const pills = placed.flatMap((card) => pillsOf(card, size));
+  const dots = placed.map((card) => `M${card.left + card.width - 11} 9v0.1m0 5v0.1m0 5v0.1`);
 
   return (
-    <>
+    <View aria-hidden style={[styles.lanes, { left, width }, lifted && styles.lifted]}>
       <Drawing
         clipped
         width={width}
-        height={cardHeight}
-        shapes={[...curves, { d: pills.join(''), fill: colors.card, stroke: colors.border }]}
+        height={size.cardHeight}
+        shapes={[
+          ...cardCurves(size, placed),
+          { d: pills.join(''), fill: colors.card, stroke: colors.border },
+          { d: menus ? dots.join('') : '', stroke: colors.secondary, strokeWidth: 3 },
+        ]}
       />
-      <Caption at={column} color={colors.text} scale={scale} pitch={laneHeight} align="center" bold>
-        {lanes.map(({ motor, from, to }) => (from === to ? ' ' : valueText(motor, to))).join('\n')}
-      </Caption>
-    </>
+      {placed.map((card) => (
+        <Caption
+          key={card.frame.id}
+          testID="frame-lanes"
+          at={numberColumn(card, size)}
+          scale={size.panelScale}
+          pitch={size.laneHeight}
+          align="center"
+          bold
+        >
+          {card.lanes
+            .map(({ motor, from, to }) => (from === to ? ' ' : valueText(motor, to)))
+            .join('\n')}
+        </Caption>
+      ))}
+    </View>
   );
+}, isEqual);
+
+function numberColumn(card: CardFacts, { headerHeight, panelScale }: StripSize) {
+  const width = PILL.dc * panelScale;
+  return { left: card.left + card.width - width - space.xs, top: headerHeight, width };
 }
+
+function pillsOf(card: CardFacts, size: StripSize): string[] {
+  const { laneHeight, panelScale } = size;
+  const column = numberColumn(card, size);
+  const height = Math.min(PILL.height * panelScale, laneHeight - 2);
+  return card.lanes.map(({ motor, from, to }, lane) => {
+    const width = PILL[motor.type] * panelScale;
+    const top = column.top + (lane + 0.5) * laneHeight - height / 2;
+    const left = column.left + (column.width - width) / 2;
+    return from === to ? '' : roundedBox(left, top, width, height, radius.sm);
+  });
+}
+
+const styles = StyleSheet.create({
+  lanes: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  lifted: { opacity: LIFTED_OPACITY },
+});

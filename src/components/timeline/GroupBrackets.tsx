@@ -1,5 +1,4 @@
 import { memo, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { groupCount, groupName, rangeTitle } from '@/components/ranges/groupText';
 import { openGroupSheet } from '@/components/routing/editorSheets';
@@ -10,6 +9,7 @@ import { MovingView } from '@/components/ui/drawing/MovingView';
 import { roundedBox } from '@/components/ui/drawing/shape';
 import { Text } from '@/components/ui/text/Text';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
+import { useQuickT } from '@/i18n/quickT';
 import { placeAt, storedAt, type TimelineGroup } from '@/lib/motion/timeline';
 import { clamp } from '@/lib/range';
 import { useColors } from '@/theme/colors';
@@ -65,7 +65,7 @@ interface Props extends Bounds, Pick<StripProps, 'scroller'> {
 }
 
 const Bracket = memo(function Bracket({ group, left, width, scroller }: Props) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const colors = useColors();
   const words = useRef<MovingHandle>(null);
   const wordsWidth = Math.min(width - 2, WORDS_WIDTH);

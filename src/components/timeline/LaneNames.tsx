@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { MotorRows } from '@/components/motors/MotorRows';
 import type { RowScroller } from '@/components/motors/rowScroller';
+import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { circle } from '@/components/ui/drawing/shape';
-import { Text } from '@/components/ui/text/Text';
 import { useEditorStore } from '@/store/editor';
 import { PORT_COLORS } from '@/theme/colors';
 import { textSizes } from '@/theme/metrics';
@@ -20,39 +19,33 @@ interface Props {
 export function LaneNames({ size, scroller, top }: Props) {
   const motors = useEditorStore((state) => state.project.motors);
   const { namesWidth, headerHeight, laneHeight, cardHeight, panelScale } = size;
-  const line = { fontSize: textSizes.small.fontSize * panelScale, lineHeight: laneHeight };
+  const middleOf = (lane: number) => headerHeight + (lane + 0.5) * laneHeight;
+  const nameAt = (lane: number) => ({
+    left: 3 * DOT,
+    top: middleOf(lane) - (textSizes.small.lineHeight * panelScale) / 2,
+    width: namesWidth - 3 * DOT,
+  });
 
   return (
     <MotorRows
       scroller={scroller}
       rows={{ top: headerHeight, height: laneHeight, gap: 0, columns: 1 }}
       style={{ width: namesWidth, marginTop: top }}
-      contentStyle={{ height: cardHeight, paddingTop: headerHeight }}
+      contentStyle={{ height: cardHeight }}
     >
       <Drawing
         width={2 * DOT}
         height={cardHeight}
         shapes={motors.map(({ port }, lane) => ({
-          d: circle(DOT, headerHeight + (lane + 0.5) * laneHeight, DOT),
+          d: circle(DOT, middleOf(lane), DOT),
           fill: PORT_COLORS[port],
         }))}
       />
-      {motors.map(({ id, label }) => (
-        <Text
-          key={id}
-          testID="lane-name"
-          bold
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[styles.name, line]}
-        >
+      {motors.map(({ id, label }, lane) => (
+        <Caption key={id} testID="lane-name" at={nameAt(lane)} scale={panelScale} bold typed>
           {label}
-        </Text>
+        </Caption>
       ))}
     </MotorRows>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { marginLeft: 3 * DOT },
-});

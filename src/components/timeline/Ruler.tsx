@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
 import type { Finger } from '@/components/ui/drag/drag';
 import { DragArea } from '@/components/ui/drag/DragArea';
 import { formatSeconds } from '@/i18n/format';
+import { useQuickT } from '@/i18n/quickT';
 import { DURATION_MS } from '@/lib/project/model';
 import { fitToRange } from '@/lib/range';
 import { playhead, usePlayhead } from '@/store/playhead';
@@ -46,7 +46,7 @@ export function Ruler(strip: StripProps) {
 
 /** The playhead for those who do not drag. It renders alone when the time changes. */
 function SpokenPlayhead({ layout, scroller, children }: StripProps & { children: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const now = usePlayhead('resting', ({ elapsedMs }) => Math.round(elapsedMs));
   const range = { min: 0, max: layout.timeline.totalMs, step: DURATION_MS.step };
 

@@ -1,12 +1,10 @@
 import { range } from 'es-toolkit';
-import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/text/Text';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
+import { useQuickT } from '@/i18n/quickT';
 import { placeAt, placeOf, startOf, storedAt } from '@/lib/motion/timeline';
-import { useColors } from '@/theme/colors';
+import { themedStyles } from '@/theme/colors';
 import { space } from '@/theme/metrics';
 import type { StripProps } from './strip';
 import { boundsOf, passShown } from './stripLayout';
@@ -19,7 +17,6 @@ const LEAST_GAP = 72;
 export function CardTicks(strip: StripProps) {
   const { layout } = strip;
   const { timeline } = layout;
-  const { t } = useTranslation();
   const near = useNearCards(strip);
   const inLaterPassMs = useAtPlayhead('dials', (_, { elapsedMs }) => {
     const place = placeAt(timeline, elapsedMs);
@@ -28,44 +25,38 @@ export function CardTicks(strip: StripProps) {
   if (!near) return null;
   return range(near.first, near.last + 1).map((index) => {
     const place = placeOf(timeline, index, passShown(timeline, index, inLaterPassMs));
-    return (
-      <Tick key={index} t={t} left={boundsOf(layout, index).left} ms={startOf(timeline, place)} />
-    );
+    return <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, place)} />;
   });
 }
 
 /** Round times, for Fit. */
 export function EvenTicks({ layout: { timeline, width }, size }: StripProps) {
-  const { t } = useTranslation();
   const leastMs = (LEAST_GAP * size.panelScale * timeline.totalMs) / width;
   const power = 10 ** Math.max(1, Math.floor(Math.log10(leastMs)));
   const stepMs = power * ([1, 2, 5].find((times) => times * power >= leastMs) ?? 10);
   return range(0, timeline.totalMs - leastMs / 2, stepMs).map((ms) => (
-    <Tick key={ms} t={t} left={(ms * width) / timeline.totalMs} ms={ms} />
+    <Tick key={ms} left={(ms * width) / timeline.totalMs} ms={ms} />
   ));
 }
 
-const Tick = memo(function Tick({ left, ms, t }: { left: number; ms: number; t: TFunction }) {
-  const colors = useColors();
+const Tick = memo(function Tick({ left, ms }: { left: number; ms: number }) {
+  const t = useQuickT();
+  const styles = useStyles();
   return (
-    <Text
-      size="small"
-      color="secondary"
-      numberOfLines={1}
-      style={[styles.tick, { left, borderColor: colors.outline }]}
-    >
+    <Text size="small" color="secondary" numberOfLines={1} style={[styles.tick, { left }]}>
       {t('amount.seconds', { amount: ms / 1000 })}
     </Text>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   // The words stand clear of a playhead that rests on the tick.
   tick: {
     position: 'absolute',
     bottom: space.sm,
     paddingLeft: STRIP_MARGIN + 2,
     borderLeftWidth: 1,
+    borderLeftColor: colors.outline,
     pointerEvents: 'none',
   },
-});
+}));

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createRowScroller } from '@/components/motors/rowScroller';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
+import { useQuickT } from '@/i18n/quickT';
 import { MAX_FRAMES } from '@/lib/project/model';
 import { useEditorStore } from '@/store/editor';
 import { addFrame } from '@/store/edits';
@@ -14,7 +14,7 @@ import { ADD_WIDTH, bandHeight, type StripSize } from './stripSize';
 
 /** The lanes' names, the strip, and "+", which stays under a finger that taps it again and again. */
 export function Timeline({ size }: { size: StripSize }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const [lanes] = useState(createRowScroller);
   const fit = useFit();
   const empty = useEditorStore(({ project }) => project.frames.length === 0);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { adjustableProps } from '@/components/ui/drag/adjustable';
 import type { Finger } from '@/components/ui/drag/drag';
@@ -7,6 +6,7 @@ import { Drawing } from '@/components/ui/drawing/Drawing';
 import { roundedBox } from '@/components/ui/drawing/shape';
 import { Text } from '@/components/ui/text/Text';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
+import { useQuickT } from '@/i18n/quickT';
 import { placeAt, storedAt } from '@/lib/motion/timeline';
 import { clamp } from '@/lib/range';
 import { goToPlace } from '@/store/editor';
@@ -23,7 +23,7 @@ import { tapFrame } from './tapFrame';
 
 /** Fit. A tap goes to a frame, and where frames are thin the finger can slide to the right one. */
 export function WholeTimeline({ layout, size }: StripProps) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { timeline } = layout;
   const max = timeline.frames.length - 1;
   const now = useAtPlayhead('resting', (_, { elapsedMs }) => placeAt(timeline, elapsedMs));

@@ -73,8 +73,8 @@ export function createStripScroller() {
       growing = false;
     },
     scrolled(x: number) {
-      // During a drag the view only echoes, late, what it was told.
-      if (!drag) arriveAt(x);
+      // During a drag, or after a jump, the view only echoes what it was told.
+      if (!drag && Math.abs(x - offset) >= 1) arriveAt(x);
     },
     /** Calls `listener` now and whenever the strip moves. Returns how to stop. */
     watch(listener: (offset: number, jumped: boolean) => void) {

@@ -8,6 +8,8 @@ export const PLAYHEAD_WIDTH = 20;
 /** Room at each end of the strip for half of the playhead's handle. */
 export const STRIP_MARGIN = PLAYHEAD_WIDTH / 2;
 export const DIGIT_WIDTH = 9;
+/** Of a card whose copy a finger carries. */
+export const LIFTED_OPACITY = 0.25;
 export const ADD_WIDTH = TARGET + space.xs;
 
 export interface StripSize {

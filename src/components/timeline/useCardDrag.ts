@@ -43,10 +43,14 @@ export function useCardDrag(
   return { gesture, drag, carry: hand.carry, ownsTouch: hand.ownsTouch };
 }
 
-/** How far card `index` stands aside to make room for the one being dragged. */
-export function roomFor(drag: CardDrag | null, layout: StripLayout, index: number): number {
+/** How far card `index` is from where it would be if the dragged one were dropped now. */
+export function shiftOf(drag: CardDrag | null, layout: StripLayout, index: number): number {
   if (!drag) return 0;
-  const { width } = boundsOf(layout, drag.from);
+  const { left, width } = boundsOf(layout, drag.from);
+  if (index === drag.from) {
+    const place = boundsOf(layout, drag.to);
+    return place.left - left + (drag.to > drag.from ? place.width - width : 0);
+  }
   if (drag.from < index && index <= drag.to) return -width;
   return drag.to <= index && index < drag.from ? width : 0;
 }

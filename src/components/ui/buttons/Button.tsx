@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
-import { useColors, type ColorName } from '@/theme/colors';
+import { themedStyles, type ColorName } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/metrics';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -23,18 +24,10 @@ interface Props extends TouchProps {
 }
 
 export function Button({ look = 'plain', icon, iconOnly, words, style, ...props }: Props) {
-  const colors = useColors();
-  const { fill, border, ink } = LOOKS[look];
+  const looks = useLooks();
+  const { ink } = LOOKS[look];
   return (
-    <Touch
-      {...props}
-      style={[
-        styles.button,
-        !iconOnly && styles.worded,
-        { backgroundColor: colors[fill], borderColor: colors[border] },
-        style,
-      ]}
-    >
+    <Touch {...props} style={[styles.button, !iconOnly && styles.worded, looks[look], style]}>
       {icon && <Icon name={icon} color={ink} />}
       {!iconOnly && (
         <Text bold color={ink} style={styles.words}>
@@ -44,6 +37,13 @@ export function Button({ look = 'plain', icon, iconOnly, words, style, ...props 
     </Touch>
   );
 }
+
+const useLooks = themedStyles((colors) =>
+  mapValues(LOOKS, ({ fill, border }) => ({
+    backgroundColor: colors[fill],
+    borderColor: colors[border],
+  })),
+);
 
 const styles = StyleSheet.create({
   button: {

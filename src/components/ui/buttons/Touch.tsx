@@ -1,56 +1,52 @@
-import { useId } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useId, useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY } from '@/theme/metrics';
-import { spaceKeyProps } from '../keys/keyboard';
 import { fingerDown, fingerUp } from './finger';
-import { isSecondTap, isStrayTap } from './strayTap';
+import { PressArea } from './PressArea';
+import type { PressAreaProps } from './pressProps';
+import { isSecondTap, isStrayTap, type Tap } from './strayTap';
 
-export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchProps extends Partial<PressAreaProps> {
   /** What a screen reader says. */
   label: string;
   /** A double tap counts as one, since the first may have changed what the control does. */
   singleTap?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** For a control with nothing of its own to shrink. */
+  pressedStyle?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** The base of everything that can be tapped: it has a spoken label and shows that it is pressed. */
 export function Touch(props: TouchProps) {
-  const { label, role = 'button', singleTap, style, disabled, ...pressable } = props;
-  const { onPress, onPressIn, onPressOut } = props;
+  const { label, role = 'button', singleTap, style, pressedStyle, ...area } = props;
+  const { disabled, onPress, onPressIn, onPressOut } = props;
   const id = useId();
-  const pressedStyle = useReducedMotion() ? styles.faded : styles.shrunk;
+  const [pressed, setPressed] = useState(false);
+  const usualPressed = useReducedMotion() ? styles.faded : styles.shrunk;
 
-  function press(event: GestureResponderEvent) {
+  function press(tap?: Tap) {
     fingerUp(id);
-    if (!(singleTap && isSecondTap(event)) && !isStrayTap(id, event)) onPress();
+    if (!(singleTap && isSecondTap(tap)) && !isStrayTap(id, tap)) onPress();
   }
 
   return (
-    <Pressable
+    <PressArea
       role={role}
       aria-label={label}
-      disabled={disabled}
-      {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
-      {...pressable}
+      {...area}
       onPress={press}
-      onPressIn={(event) => {
+      onPressIn={() => {
         fingerDown();
-        onPressIn?.(event);
+        setPressed(true);
+        onPressIn?.();
       }}
-      onPressOut={(event) => {
+      onPressOut={() => {
         fingerUp(id);
-        onPressOut?.(event);
+        setPressed(false);
+        onPressOut?.();
       }}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      style={[style, pressed && (pressedStyle ?? usualPressed), disabled && styles.disabled]}
     />
   );
 }

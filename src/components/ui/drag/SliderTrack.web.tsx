@@ -1,6 +1,7 @@
-import { useImperativeHandle, useRef, type CSSProperties } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { useColors } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
+import { cssClass } from '../layout/cssClass.web';
 import { along, MARK, THUMB, TRACK, type SliderTrackProps } from './sliderParts';
 
 /** Plain elements, which cost far less than Views, and a thumb that moves without rendering. */
@@ -11,11 +12,12 @@ export function SliderTrack({ ref, thumbAt, markAt, color }: SliderTrackProps) {
   const left = `var(--held-left, calc(${thumbAt} * (100% - ${THUMB.size}px)))`;
   return (
     <>
-      <div style={{ ...styles.track, backgroundColor: colors.border }} />
+      <div className={classes.track} style={{ backgroundColor: colors.border }} />
       <div style={{ ...MARK, ...along(markAt, MARK.width), backgroundColor: colors.text }} />
       <div
         ref={thumb}
-        style={{ ...styles.thumb, left, backgroundColor: colors.onFill, borderColor: color }}
+        className={classes.thumb}
+        style={{ left, backgroundColor: colors.onFill, borderColor: color }}
       />
     </>
   );
@@ -28,9 +30,9 @@ function hold(thumb: HTMLElement, offset: number | null) {
   thumb.style.transform = held ? `translateX(${offset}px)` : '';
 }
 
-const styles = {
-  track: { height: TRACK, borderRadius: radius.round, marginInline: THUMB.size / 2 },
-  thumb: {
+const classes = {
+  track: cssClass({ height: TRACK, borderRadius: radius.round, marginInline: THUMB.size / 2 }),
+  thumb: cssClass({
     position: 'absolute',
     boxSizing: 'border-box',
     width: THUMB.size,
@@ -38,5 +40,5 @@ const styles = {
     borderRadius: radius.round,
     borderStyle: 'solid',
     borderWidth: THUMB.ring,
-  },
-} satisfies Record<string, CSSProperties>;
+  }),
+};

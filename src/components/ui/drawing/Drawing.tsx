@@ -1,10 +1,17 @@
 import Svg, { Path } from 'react-native-svg';
-import { SVG_PROPS, type DrawingProps } from './shape';
+import { SVG_PROPS, SVG_STYLES, type DrawingProps } from './shape';
 
-/** A picture at the top left of its parent. It takes no room and no touches. */
-export function Drawing({ width, height, shapes }: DrawingProps) {
+/** A picture, which takes no touches. */
+export function Drawing({ width, height, viewBox, takesRoom, shapes }: DrawingProps) {
   return (
-    <Svg width={width} height={height} pointerEvents="none" {...SVG_PROPS}>
+    <Svg
+      width={width}
+      height={height}
+      pointerEvents="none"
+      viewBox={viewBox}
+      style={SVG_STYLES[takesRoom ? 'inFlow' : 'overlay']}
+      {...SVG_PROPS}
+    >
       {shapes.map((shape, index) => (
         <Path key={index} {...shape} />
       ))}

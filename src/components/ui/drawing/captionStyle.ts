@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import type { ColorName, Colors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { textSizes } from '@/theme/metrics';
 
 export interface CaptionProps {
   at: { left: number; top: number; width: number };
-  color: string;
+  testID?: string;
+  color?: ColorName;
   /** The picture was laid out for text of this scale, so the system does not scale it again. */
   scale: number;
   size?: keyof typeof textSizes;
@@ -18,22 +20,16 @@ export interface CaptionProps {
 }
 
 /** Only what means the same to React Native and to a browser. */
-export function captionStyle({
-  at,
-  color,
-  scale,
-  size = 'small',
-  bold,
-  align = 'left',
-  pitch,
-}: CaptionProps) {
+export function captionStyle(
+  { color = 'text', scale, size = 'small', bold, align = 'left', pitch }: CaptionProps,
+  colors: Colors,
+) {
   return {
     position: 'absolute',
-    ...at,
     ...fonts[bold ? 'bold' : 'regular'],
     fontSize: textSizes[size].fontSize * scale,
     lineHeight: pitch ?? textSizes[size].lineHeight * scale,
     textAlign: align,
-    color,
+    color: colors[color],
   } as const;
 }

@@ -4,6 +4,7 @@ export interface Shape {
   fill?: string;
   fillOpacity?: number;
   stroke?: string;
+  strokeLinecap?: 'butt';
   strokeOpacity?: number;
   strokeWidth?: number;
 }
@@ -11,6 +12,9 @@ export interface Shape {
 export interface DrawingProps {
   width: number;
   height: number;
+  viewBox?: string;
+  /** Otherwise it lies at the top left of its parent. */
+  takesRoom?: boolean;
   /** Some shapes run over its edges. Otherwise a browser is spared the clipping. */
   clipped?: boolean;
   shapes: readonly Shape[];
@@ -20,7 +24,11 @@ export const SVG_PROPS = {
   fill: 'none',
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
-  style: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+} as const;
+
+export const SVG_STYLES = {
+  overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  inFlow: { flexShrink: 0, pointerEvents: 'none' },
 } as const;
 
 export function circle(x: number, y: number, radius: number): string {

@@ -1,6 +1,6 @@
-import type { CSSProperties } from 'react';
 import { fonts } from '@/theme/fonts';
 import { radius, textSizes } from '@/theme/metrics';
+import { cssClass } from '../layout/cssClass.web';
 import { StepButton } from './StepButton';
 import { useNumberField, type NumberFieldProps } from './useNumberField';
 
@@ -12,7 +12,7 @@ export function NumberField(props: NumberFieldProps) {
   const { label, text, unit, onType, onFinish } = props;
   const { colors, box, unitText, less, more } = useNumberField(props);
   return (
-    <div style={{ ...styles.box, ...box }}>
+    <div className={classes.box} style={box}>
       <StepButton {...less} />
       <input
         aria-label={label}
@@ -26,9 +26,12 @@ export function NumberField(props: NumberFieldProps) {
           if (key === 'Enter' && !nativeEvent.isComposing) currentTarget.blur();
         }}
         onBlur={onFinish}
-        style={{ ...styles.input, color: colors.text }}
+        className={classes.input}
+        style={{ color: colors.text }}
       />
-      <span style={{ ...styles.unit, color: colors.secondary }}>{unitText}</span>
+      <span className={classes.unit} style={{ color: colors.secondary }}>
+        {unitText}
+      </span>
       <StepButton {...more} />
     </div>
   );
@@ -36,17 +39,17 @@ export function NumberField(props: NumberFieldProps) {
 
 const { fontSize } = textSizes.body;
 
-const styles = {
-  box: {
+const classes = {
+  box: cssClass({
     display: 'flex',
     flex: 'none',
     boxSizing: 'border-box',
     borderStyle: 'solid',
     borderWidth: 1,
     borderRadius: radius.md,
-  },
-  input: {
-    flex: 1,
+  }),
+  input: cssClass({
+    flex: '1',
     width: 0,
     paddingInline: 2,
     border: 0,
@@ -55,6 +58,11 @@ const styles = {
     fontSize,
     fontVariantNumeric: 'tabular-nums',
     textAlign: 'right',
-  },
-  unit: { alignSelf: 'center', minWidth: 16, fontFamily: fonts.regular.fontFamily, fontSize },
-} satisfies Record<string, CSSProperties>;
+  }),
+  unit: cssClass({
+    alignSelf: 'center',
+    minWidth: 16,
+    fontFamily: fonts.regular.fontFamily,
+    fontSize,
+  }),
+};

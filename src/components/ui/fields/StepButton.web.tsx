@@ -1,9 +1,9 @@
-import type { CSSProperties } from 'react';
 import { useColors } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { radius, TARGET, textSizes } from '@/theme/metrics';
 import { fingerDown, fingerUp } from '../buttons/finger';
 import { isStrayTap } from '../buttons/strayTap';
+import { cssClass } from '../layout/cssClass.web';
 import { useStepping, type StepButtonProps } from './useStepping';
 
 /** A plain button, since Pressables were the largest cost of opening a frame. */
@@ -27,18 +27,15 @@ export function StepButton({ sign, label, onStep }: StepButtonProps) {
       onPointerLeave={lift}
       onClick={(click) => isStrayTap(label, click) || press()}
       onContextMenu={(longPress) => longPress.preventDefault()}
-      style={{
-        ...STYLE,
-        color: colors.text,
-        backgroundColor: held ? colors.selected : colors.none,
-      }}
+      className={BUTTON}
+      style={{ color: colors.text, backgroundColor: held ? colors.selected : colors.none }}
     >
       {sign}
     </button>
   );
 }
 
-const STYLE: CSSProperties = {
+const BUTTON = cssClass({
   flex: 'none',
   width: TARGET,
   height: TARGET,
@@ -49,4 +46,4 @@ const STYLE: CSSProperties = {
   cursor: 'pointer',
   touchAction: 'manipulation',
   WebkitUserSelect: 'none',
-};
+});

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useQuickT } from '@/i18n/quickT';
 import type { Unit } from '@/lib/project/typedNumber';
 import { useColors } from '@/theme/colors';
 import { TARGET, useWindowShape } from '@/theme/metrics';
@@ -19,7 +19,7 @@ export interface NumberFieldProps {
 
 /** The parts of a number field that are the same on a phone and in a browser. */
 export function useNumberField({ label, unit, warned, onStep }: NumberFieldProps) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const colors = useColors();
   const { panelScale } = useWindowShape();
   return {

@@ -11,8 +11,4 @@ export function useHasTabbed(): boolean {
 
 export const KEEP_FOCUS = {};
 
-export function spaceKeyProps(_onPress: () => void) {
-  return {};
-}
-
 export function useFocusWhileOpen(_view: RefObject<View | null>) {}

@@ -30,17 +30,6 @@ export function useHasTabbed(): boolean {
 /** As on a phone. A field that lost its focus would read text that Cancel is about to drop. */
 export const KEEP_FOCUS = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
-/** React Native Web lets the space bar press a button, but not a switch or a radio. */
-export function spaceKeyProps(onPress: () => void) {
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
-}
-
 /** Moves the focus into `view`, and back to where it was when the view closes. */
 export function useFocusWhileOpen(view: RefObject<View | null>) {
   const [opener] = useState(() => document.activeElement);

@@ -1,7 +1,7 @@
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors, type ColorName, type Colors } from '@/theme/colors';
+import { themedStyles, type ColorName } from '@/theme/colors';
 import { fonts } from '@/theme/fonts';
 import { MAX_PANEL_TEXT_SCALE, MAX_TEXT_SCALE, textSizes } from '@/theme/metrics';
 
@@ -21,7 +21,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', color = 'text', bold, tabular, style, ...props }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={use(MaxScale)}
@@ -30,17 +30,14 @@ export function Text({ size = 'body', color = 'text', bold, tabular, style, ...p
         styles[size],
         bold || size === 'title' ? styles.bold : styles.regular,
         tabular && styles.tabular,
-        inksOf(colors)[color],
+        inks[color],
         style,
       ]}
     />
   );
 }
 
-/** In a browser a style sheet's colour is a cached class, and an inline one is worked out each time. */
-const inksOf = memoize((colors: Colors) =>
-  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
-);
+const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...textSizes,

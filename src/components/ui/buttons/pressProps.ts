@@ -1,0 +1,11 @@
+import type { ViewProps } from 'react-native';
+import type { Tap } from './strayTap';
+
+export interface PressAreaProps extends ViewProps {
+  disabled?: boolean;
+  /** A finger that stays down longer than this does not press. */
+  longestTapMs?: number;
+  onPressIn: () => void;
+  onPressOut: () => void;
+  onPress: (tap?: Tap) => void;
+}
