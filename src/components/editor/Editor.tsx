@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotorPanel } from '@/components/motors/MotorPanel';
@@ -30,9 +30,10 @@ export function Editor() {
   const barHeight = TARGET + 2 * (sidewaysPhone ? space.xs : space.sm);
   const width = shape.width - insets.left - insets.right - 2 * gutter;
   const height = shape.height - insets.top - barHeight - paddingBottom;
+  const [lostHeight, setLostHeight] = useState(0);
   const size = useMemo(
-    () => sizeEditor({ ...shape, width, height }, motorCount, hasGroups),
-    [shape, width, height, motorCount, hasGroups],
+    () => sizeEditor({ ...shape, width, height, lostHeight }, motorCount, hasGroups),
+    [shape, width, height, lostHeight, motorCount, hasGroups],
   );
 
   return (
@@ -40,6 +41,10 @@ export function Editor() {
       {/* Scrolls only when banners or large text leave too little room. */}
       <ScrollView
         alwaysBounceVertical={false}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A browser gives a screen that lies behind another no height.
+          if (layout.height > 0) setLostHeight(Math.round(height + paddingBottom - layout.height));
+        }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[
           styles.grow,

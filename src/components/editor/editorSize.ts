@@ -13,6 +13,8 @@ import { space, TARGET } from '@/theme/sizes';
 export interface Room {
   width: number;
   height: number;
+  /** What banners or a taller bar take of that. The lanes give way, so that no knob is resized. */
+  lostHeight?: number;
   panelScale: number;
   tablet: boolean;
   sidewaysPhone: boolean;
@@ -41,12 +43,9 @@ const WIDE = 990;
 const LINE = 20;
 const BORDER = 1;
 
-/**
- * Shares the room between tiles and lanes. All follows from the window, so nothing is measured and
- * drawn again, and no message changes the size of anything.
- */
+/** Shares the room between tiles and lanes. It follows from the window, so it is drawn once. */
 export function sizeEditor(room: Room, motorCount: number, hasGroups: boolean): EditorSize {
-  const { width, height, panelScale, tablet, sidewaysPhone } = room;
+  const { width, height, lostHeight = 0, panelScale, tablet, sidewaysPhone } = room;
   const motorsWidth = sidewaysPhone ? Math.round(width * MOTORS_SHARE_SIDEWAYS) : width;
   const timelineWidth = sidewaysPhone ? width - motorsWidth - space.sm : width;
   const timelinePadding = space.sm - (tablet ? 0 : BORDER);
@@ -76,7 +75,7 @@ export function sizeEditor(room: Room, motorCount: number, hasGroups: boolean): 
     tablet,
   });
   const aboveLanes = aroundLanes + (sidewaysPhone ? 0 : tiles.viewHeight + betweenHeight);
-  const laneHeight = Math.floor(Math.max(leastLane, (height - aboveLanes) / lanes));
+  const laneHeight = Math.floor(Math.max(leastLane, (height - lostHeight - aboveLanes) / lanes));
   const cardHeight = headerHeight + lanes * laneHeight + CARD_FOOT;
 
   return {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
 import { StopButton } from '@/components/connection/StopButton';
 import { UndoButtons } from '@/components/editor/UndoButtons';
+import { shownName } from '@/components/projects/shownName';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { PanelText, Text } from '@/components/ui/text/Text';
@@ -18,10 +19,10 @@ export function AppBar() {
   const { tablet, sidewaysPhone, uprightPhone, gutter } = useWindowShape();
   const [screen]: string[] = useSegments();
   const sheetOpen = useSheetOpen();
-  const projectName = useEditorStore((state) => state.project.name);
+  const projectName = useEditorStore((state) => state.projectId && shownName(t, state.project));
 
   const atHome = screen === undefined || screen === '(projects)';
-  const titles: Partial<Record<string, string>> = {
+  const titles: Partial<Record<string, string | null>> = {
     project: projectName,
     connect: t('connect.title'),
     settings: t('settings.title'),

@@ -40,7 +40,8 @@ export function Text({ size = 'body', color = 'text', bold, tabular, style, ...p
 const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
-  ...textSizes,
+  // Or a browser keeps a text as wide as its longest word, and pushes its neighbours out of view.
+  ...mapValues(textSizes, (size) => ({ ...size, minWidth: 0 })),
   ...fonts,
   tabular: { fontVariant: ['tabular-nums'] },
 });
