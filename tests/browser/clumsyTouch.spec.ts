@@ -1,7 +1,7 @@
 // Children tap twice, slide off buttons and lean on the screen.
 import { expect, test } from '@playwright/test';
 import { PORTS } from '@/lib/kit';
-import { motor, project } from '../support/projects';
+import { largeProject, motor, project } from '../support/projects';
 import { addRobot, centreOf } from './device';
 import {
   button,
@@ -10,6 +10,8 @@ import {
   connectRobot,
   createProject,
   field,
+  holdCard,
+  notesOf,
   openStored,
 } from './student';
 
@@ -107,4 +109,27 @@ test('the browser’s Back leads from a new project to the list', async ({ page 
   await page.goBack();
   await expect(page).toHaveURL(/\/$/);
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a double tap that closes a sheet does not move the playhead beneath', async ({ page }) => {
+  await openStored(page, largeProject(12));
+  const { y } = await centreOf(page.getByTestId('ruler'));
+  await page.getByTestId('motor-tile').first().press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await doubleTap(page, { x: 1000, y }, button(page, 'Play'));
+  await expect(page.getByTestId('elapsed')).toHaveText('0.00');
+});
+
+test('Undo in the middle of a drag moves no other frame in place of the held one', async ({
+  page,
+}) => {
+  await openStored(page, largeProject(4));
+  await (await holdCard(page, cards(page).first())).up();
+  await closeSheetWith(page, 'Delete');
+  const touch = await holdCard(page, cards(page).first());
+  await touch.moveTo(await centreOf(cards(page).nth(2)));
+  await page.keyboard.press('Control+z');
+  await touch.up();
+  await expect(page.getByTestId('held-card')).toBeHidden();
+  expect(await notesOf(page)).toEqual(['n1', 'n2', 'n3', 'n4']);
 });

@@ -36,7 +36,7 @@ export function Ruler(strip: StripProps) {
   }
 
   return (
-    <DragArea name="scrub" onGrab={grab} onMove={scroller.move} onRelease={release}>
+    <DragArea name="scrub" scrollsPast onGrab={grab} onMove={scroller.move} onRelease={release}>
       <SpokenPlayhead {...strip}>
         {layout.fit ? <EvenTicks {...strip} /> : <CardTicks {...strip} />}
       </SpokenPlayhead>

@@ -38,7 +38,7 @@ export function useCardDrag(
     .onBegin(() => hand.touch())
     .onStart((finger) => hand.pickUp(finger, layout))
     .onUpdate((finger) => hand.move(finger))
-    .onEnd((_finger, completed) => hand.putDown(completed ? outcomes : null));
+    .onEnd((_finger, completed) => hand.putDown(layout, completed ? outcomes : null));
 
   return { gesture, drag, carry: hand.carry, ownsTouch: hand.ownsTouch };
 }
@@ -58,6 +58,7 @@ export function shiftOf(drag: CardDrag | null, layout: StripLayout, index: numbe
 function createHand(scroller: StripScroller, show: (drag: CardDrag | null) => void) {
   let held: CardDrag | null = null;
   let card: MovingHandle | null = null;
+  let pickedFrom: StripLayout | null = null;
   let startX = 0;
   let moved = false;
   let ownsTouch = false;
@@ -73,6 +74,7 @@ function createHand(scroller: StripScroller, show: (drag: CardDrag | null) => vo
     },
     pickUp(finger: Finger, layout: StripLayout) {
       const from = spanAt(layout, finger.x);
+      pickedFrom = layout;
       startX = finger.absoluteX;
       fingerDown();
       moved = false;
@@ -88,10 +90,12 @@ function createHand(scroller: StripScroller, show: (drag: CardDrag | null) => vo
       moved ||= Math.abs(finger.absoluteX - startX) > TREMBLE;
       if (moved) scroller.move(finger);
     },
-    putDown(outcomes: Outcomes | null) {
+    putDown(layout: StripLayout, outcomes: Outcomes | null) {
       fingerUp('card');
       scroller.release();
       show(null);
+      // After an edit by the other hand, the held card's index may be another frame's.
+      if (layout !== pickedFrom) held = null;
       if (held && moved) outcomes?.onDrop(held);
       else if (held) outcomes?.onHold(held.from);
       held = null;
