@@ -5,11 +5,9 @@ import { __iconData as ArrowLeftRight } from 'lucide-react-native/icons/arrow-le
 import { __iconData as ArrowRight } from 'lucide-react-native/icons/arrow-right';
 import { __iconData as Bluetooth } from 'lucide-react-native/icons/bluetooth';
 import { __iconData as Bot } from 'lucide-react-native/icons/bot';
-import { __iconData as Check } from 'lucide-react-native/icons/check';
 import { __iconData as ChevronDown } from 'lucide-react-native/icons/chevron-down';
 import { __iconData as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
 import { __iconData as ChevronRight } from 'lucide-react-native/icons/chevron-right';
-import { __iconData as ChevronUp } from 'lucide-react-native/icons/chevron-up';
 import { __iconData as Copy } from 'lucide-react-native/icons/copy';
 import { __iconData as Ellipsis } from 'lucide-react-native/icons/ellipsis';
 import { __iconData as FoldHorizontal } from 'lucide-react-native/icons/arrows-to-axis-dashed-vertical';
@@ -17,7 +15,6 @@ import { __iconData as FolderOpen } from 'lucide-react-native/icons/folder-open'
 import { __iconData as House } from 'lucide-react-native/icons/house';
 import { __iconData as Info } from 'lucide-react-native/icons/info';
 import { __iconData as MessageSquareText } from 'lucide-react-native/icons/message-square-text';
-import { __iconData as Minus } from 'lucide-react-native/icons/minus';
 import { __iconData as OctagonAlert } from 'lucide-react-native/icons/octagon-exclamation-point';
 import { __iconData as Pencil } from 'lucide-react-native/icons/pencil';
 import { __iconData as Play } from 'lucide-react-native/icons/play';
@@ -25,7 +22,6 @@ import { __iconData as Plus } from 'lucide-react-native/icons/plus';
 import { __iconData as Rabbit } from 'lucide-react-native/icons/rabbit';
 import { __iconData as Redo2 } from 'lucide-react-native/icons/redo-2';
 import { __iconData as Repeat } from 'lucide-react-native/icons/repeat';
-import { __iconData as Repeat2 } from 'lucide-react-native/icons/repeat-2';
 import { __iconData as Rewind } from 'lucide-react-native/icons/rewind';
 import { __iconData as RotateCcw } from 'lucide-react-native/icons/rotate-ccw';
 import { __iconData as Search } from 'lucide-react-native/icons/search';
@@ -41,7 +37,6 @@ import { __iconData as TrendingUp } from 'lucide-react-native/icons/trending-up'
 import { __iconData as TriangleAlert } from 'lucide-react-native/icons/triangle-exclamation-point';
 import { __iconData as Turtle } from 'lucide-react-native/icons/turtle';
 import { __iconData as Undo2 } from 'lucide-react-native/icons/undo-2';
-import { __iconData as Ungroup } from 'lucide-react-native/icons/ungroup';
 import { __iconData as Unplug } from 'lucide-react-native/icons/unplug';
 import { __iconData as X } from 'lucide-react-native/icons/x';
 import { useColors, type ColorName } from '@/theme/colors';
@@ -54,7 +49,6 @@ const ICONS = {
   back: ChevronLeft,
   backwards: Rewind,
   bluetooth: Bluetooth,
-  check: Check,
   close: X,
   copy: Copy,
   delete: Trash,
@@ -75,7 +69,6 @@ const ICONS = {
   privacy: ShieldCheck,
   redo: Redo2,
   rename: Pencil,
-  repeat: Repeat2,
   reset: RotateCcw,
   restore: ArchiveRestore,
   reversed: ArrowLeftRight,
@@ -89,11 +82,8 @@ const ICONS = {
   smooth: Spline,
   steady: TrendingUp,
   stop: Square,
-  subtract: Minus,
   toStart: SkipBack,
   undo: Undo2,
-  ungroup: Ungroup,
-  up: ChevronUp,
   warning: TriangleAlert,
 };
 
