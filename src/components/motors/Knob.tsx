@@ -1,7 +1,6 @@
 import { round } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { adjustableProps } from '@/components/ui/drag/adjustable';
+import { StyleSheet } from 'react-native';
 import type { Finger } from '@/components/ui/drag/drag';
 import { DragArea } from '@/components/ui/drag/DragArea';
 import { Drawing } from '@/components/ui/drawing/Drawing';
@@ -15,7 +14,7 @@ import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import { TARGET } from '@/theme/metrics';
 import { gripKnob, type KnobGrip } from './knobGrip';
-import type { KnobTrack } from './knobTrack';
+import type { KnobTrack, Point } from './knobTrack';
 import { valueText } from './valueText';
 
 const KEY_STEP = 5;
@@ -24,6 +23,8 @@ const MIDDLE = TARGET / 2;
 interface Props {
   motor: Motor;
   label: string;
+  /** Its tile's top left. */
+  corner: Point;
   track: KnobTrack;
   /** Where it last stood still, for those who do not drag. */
   value: number;
@@ -31,7 +32,7 @@ interface Props {
 }
 
 /** Moves with the playhead until a finger takes it, and then poses the frame under the playhead. */
-export function Knob({ motor, label, track, value, onTap }: Props) {
+export function Knob({ motor, label, corner, track, value, onTap }: Props) {
   const colors = useColors();
   const view = useRef<MovingHandle>(null);
   const grip = useRef<KnobGrip | null>(null);
@@ -67,6 +68,7 @@ export function Knob({ motor, label, track, value, onTap }: Props) {
   // A servo's knob is the left end of a bar that turns about its middle.
   const reach = isServo ? radius : 0;
   const width = TARGET + 2 * reach;
+  const place = { left: corner.x + centre.x - width / 2, top: corner.y + centre.y - MIDDLE, width };
   const color = PORT_COLORS[motor.port];
   const horn = [
     { d: `M${MIDDLE} ${MIDDLE}h${reach}`, stroke: color, strokeWidth: knobRadius / 2 },
@@ -89,22 +91,24 @@ export function Knob({ motor, label, track, value, onTap }: Props) {
       ref={view}
       testID="dial"
       motion={isServo ? 'turn' : 'slide'}
-      style={[styles.bar, { left: centre.x - width / 2, top: centre.y - MIDDLE, width }]}
+      style={[styles.bar, place]}
     >
       <Drawing width={width} height={TARGET} shapes={isServo ? [...horn, knob] : [knob]} />
-      <DragArea name={label} onGrab={grab} onMove={move} onRelease={release}>
-        <View
-          testID="motor-knob"
-          {...adjustableProps({
-            label,
-            ...rangeOf(motor),
-            now: value,
-            text: valueText(motor, value),
-            onStep: step,
-          })}
-          style={styles.handle}
-        />
-      </DragArea>
+      <DragArea
+        testID="motor-knob"
+        name={label}
+        adjustable={{
+          label,
+          ...rangeOf(motor),
+          now: value,
+          text: valueText(motor, value),
+          onStep: step,
+        }}
+        onGrab={grab}
+        onMove={move}
+        onRelease={release}
+        style={styles.handle}
+      />
     </MovingView>
   );
 }

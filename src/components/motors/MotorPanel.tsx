@@ -27,10 +27,11 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
         rows={{ top: 0, height, gap: TILE_GAP, columns }}
         hasKnobs
         style={{ height: viewHeight }}
-        contentStyle={styles.tiles}
+        // The knobs are placed by the grid, so the tiles must wrap where it says.
+        contentStyle={[styles.tiles, { minWidth: columns * (width + TILE_GAP) - TILE_GAP }]}
       >
-        {motors.map((motor) => (
-          <MotorTile key={motor.id} motor={motor} size={grid} />
+        {motors.map((motor, index) => (
+          <MotorTile key={motor.id} motor={motor} index={index} size={grid} />
         ))}
         <AddSlot
           testID="add-motor"

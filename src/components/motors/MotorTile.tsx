@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { openMotorSheet } from '@/components/routing/editorSheets';
 import { Touch } from '@/components/ui/buttons/Touch';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
@@ -9,15 +8,16 @@ import type { Motor } from '@/lib/project/model';
 import { Knob } from './Knob';
 import { knobTrack } from './knobTrack';
 import { TileFace } from './TileFace';
-import type { TileSize } from './tileGrid';
+import { tileCorner, type TileGrid } from './tileGrid';
 import { valueText } from './valueText';
 
 interface Props {
   motor: Motor;
-  size: TileSize;
+  index: number;
+  size: TileGrid;
 }
 
-export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
+export const MotorTile = memo(function MotorTile({ motor, index, size }: Props) {
   const t = useQuickT();
   // What is spoken waits for a held knob to be let go, so turning one does not render its tile.
   const value = useAtPlayhead('resting', ({ timeline }, at) =>
@@ -31,7 +31,7 @@ export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
   const open = () => openMotorSheet(motor.id);
 
   return (
-    <View>
+    <>
       <Touch
         testID="motor-tile"
         label={[motor.port, ...spoken].join(', ')}
@@ -43,10 +43,11 @@ export const MotorTile = memo(function MotorTile({ motor, size }: Props) {
       <Knob
         motor={motor}
         label={t('editor.knob', { label: motor.label })}
+        corner={tileCorner(size, index)}
         track={track}
         value={value}
         onTap={open}
       />
-    </View>
+    </>
   );
 });

@@ -58,3 +58,8 @@ export function layOutTiles(motorCount: number, room: TileRoom): TileGrid {
   const compact = height < HEIGHT.worded * panelScale || width < WIDTH.tablet * panelScale;
   return { columns, width, height, viewHeight, compact, panelScale };
 }
+
+export function tileCorner({ columns, width, height }: TileGrid, index: number) {
+  const [column, row] = [index % columns, Math.floor(index / columns)];
+  return { x: column * (width + TILE_GAP), y: row * (height + TILE_GAP) };
+}

@@ -1,7 +1,6 @@
 import { groupBy, range as count } from 'es-toolkit';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GLIDING } from '@/components/ui/drag/gliding';
 import type { MovingHandle } from '@/components/ui/drawing/moving';
 import { MovingView } from '@/components/ui/drawing/MovingView';
 import { useEditorStore } from '@/store/editor';
@@ -90,7 +89,7 @@ function HeldCard({ ref, card, size }: HeldCardProps) {
       ref={ref}
       testID="held-card"
       motion="slide"
-      {...GLIDING}
+      gliding
       style={[styles.held, { left: card.left, width: card.width }]}
     >
       <CardHeading card={card} size={size} />

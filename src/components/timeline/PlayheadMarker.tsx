@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GLIDING } from '@/components/ui/drag/gliding';
 import type { MovingHandle } from '@/components/ui/drawing/moving';
 import { MovingView } from '@/components/ui/drawing/MovingView';
 import { useLivePlayhead } from '@/hooks/useAtPlayhead';
@@ -15,7 +14,7 @@ export function PlayheadMarker({ layout }: { layout: StripLayout }) {
   useLivePlayhead('live', (_, { elapsedMs }) => marker.current?.moveTo(xAtTime(layout, elapsedMs)));
 
   return (
-    <MovingView ref={marker} testID="playhead" motion="slide" {...GLIDING} style={styles.marker}>
+    <MovingView ref={marker} testID="playhead" motion="slide" gliding style={styles.marker}>
       <View style={[styles.handle, { backgroundColor: colors.primaryText }]} />
       <View style={[styles.line, { backgroundColor: colors.primaryText }]} />
     </MovingView>

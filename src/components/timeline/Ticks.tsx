@@ -1,21 +1,20 @@
 import { range } from 'es-toolkit';
 import { memo } from 'react';
-import { Text } from '@/components/ui/text/Text';
+import { Caption } from '@/components/ui/drawing/Caption';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
 import { useQuickT } from '@/i18n/quickT';
 import { placeAt, placeOf, startOf, storedAt } from '@/lib/motion/timeline';
-import { themedStyles } from '@/theme/colors';
-import { space } from '@/theme/metrics';
+import { space, textSizes } from '@/theme/metrics';
 import type { StripProps } from './strip';
 import { boundsOf, passShown } from './stripLayout';
-import { STRIP_MARGIN } from './stripSize';
+import { RULER_HEIGHT, STRIP_MARGIN } from './stripSize';
 import { useNearCards } from './useNearCards';
 
 const LEAST_GAP = 72;
 
 /** When each card starts. Over a group they tell the times of the pass that the playhead is in. */
 export function CardTicks(strip: StripProps) {
-  const { layout } = strip;
+  const { layout, size } = strip;
   const { timeline } = layout;
   const near = useNearCards(strip);
   const inLaterPassMs = useAtPlayhead('dials', (_, { elapsedMs }) => {
@@ -25,7 +24,14 @@ export function CardTicks(strip: StripProps) {
   if (!near) return null;
   return range(near.first, near.last + 1).map((index) => {
     const place = placeOf(timeline, index, passShown(timeline, index, inLaterPassMs));
-    return <Tick key={index} left={boundsOf(layout, index).left} ms={startOf(timeline, place)} />;
+    return (
+      <Tick
+        key={index}
+        scale={size.panelScale}
+        left={boundsOf(layout, index).left}
+        ms={startOf(timeline, place)}
+      />
+    );
   });
 }
 
@@ -35,28 +41,17 @@ export function EvenTicks({ layout: { timeline, width }, size }: StripProps) {
   const power = 10 ** Math.max(1, Math.floor(Math.log10(leastMs)));
   const stepMs = power * ([1, 2, 5].find((times) => times * power >= leastMs) ?? 10);
   return range(0, timeline.totalMs - leastMs / 2, stepMs).map((ms) => (
-    <Tick key={ms} left={(ms * width) / timeline.totalMs} ms={ms} />
+    <Tick key={ms} scale={size.panelScale} left={(ms * width) / timeline.totalMs} ms={ms} />
   ));
 }
 
-const Tick = memo(function Tick({ left, ms }: { left: number; ms: number }) {
+const Tick = memo(function Tick({ left, ms, scale }: { left: number; ms: number; scale: number }) {
   const t = useQuickT();
-  const styles = useStyles();
+  const top = RULER_HEIGHT - space.sm - textSizes.small.lineHeight * scale;
+  // The words stand clear of a playhead that rests on the tick.
   return (
-    <Text size="small" color="secondary" numberOfLines={1} style={[styles.tick, { left }]}>
+    <Caption at={{ left, top }} color="secondary" scale={scale} ruledAt={STRIP_MARGIN + 2}>
       {t('amount.seconds', { amount: ms / 1000 })}
-    </Text>
+    </Caption>
   );
 });
-
-const useStyles = themedStyles((colors) => ({
-  // The words stand clear of a playhead that rests on the tick.
-  tick: {
-    position: 'absolute',
-    bottom: space.sm,
-    paddingLeft: STRIP_MARGIN + 2,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.outline,
-    pointerEvents: 'none',
-  },
-}));

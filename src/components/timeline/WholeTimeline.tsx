@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { adjustableProps } from '@/components/ui/drag/adjustable';
+import { StyleSheet } from 'react-native';
 import type { Finger } from '@/components/ui/drag/drag';
 import { DragArea } from '@/components/ui/drag/DragArea';
 import { Drawing } from '@/components/ui/drawing/Drawing';
@@ -35,22 +34,25 @@ export function WholeTimeline({ layout, size }: StripProps) {
   }
 
   return (
-    <DragArea name="whole-timeline" scrollsPast onGrab={goTo} onMove={goTo} onRelease={pick}>
-      <View
-        testID="whole-timeline"
-        {...adjustableProps({
-          label: t('editor.wholeTimeline'),
-          min: 0,
-          max,
-          now,
-          text: t('frame.title', { number: storedAt(timeline, now).index + 1 }),
-          onStep: (direction) => goToPlace(clamp(now + direction, 0, max)),
-        })}
-        style={[styles.whole, { height: size.cardHeight }]}
-      >
-        <EveryPass layout={layout} size={size} />
-        <Highlight layout={layout} />
-      </View>
+    <DragArea
+      name="whole-timeline"
+      scrollsPast
+      onGrab={goTo}
+      onMove={goTo}
+      onRelease={pick}
+      testID="whole-timeline"
+      adjustable={{
+        label: t('editor.wholeTimeline'),
+        min: 0,
+        max,
+        now,
+        text: t('frame.title', { number: storedAt(timeline, now).index + 1 }),
+        onStep: (direction) => goToPlace(clamp(now + direction, 0, max)),
+      }}
+      style={[styles.whole, { height: size.cardHeight }]}
+    >
+      <EveryPass layout={layout} size={size} />
+      <Highlight layout={layout} />
     </DragArea>
   );
 }

@@ -25,7 +25,7 @@ jest.mock('@/components/timeline/FrameCard', () => {
   const actual = jest.requireActual('@/components/timeline/FrameCard');
   const render = actual.FrameCard.type;
   actual.FrameCard.type = (props) => {
-    mockCardRendered(props.index + 1);
+    mockCardRendered(props.card.index + 1);
     return render(props);
   };
   return actual;

@@ -52,7 +52,7 @@ export function Touch(props: TouchProps) {
 }
 
 const styles = StyleSheet.create({
-  shrunk: { transform: [{ scale: 0.97 }] },
+  shrunk: { transform: 'scale(0.97)' },
   faded: { opacity: 0.7 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,7 +1,10 @@
 import type { ViewProps } from 'react-native';
 import type { Tap } from './strayTap';
 
-export interface PressAreaProps extends ViewProps {
+export interface PressAreaProps extends Pick<
+  ViewProps,
+  'testID' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'style' | 'children'
+> {
   disabled?: boolean;
   /** A finger that stays down longer than this does not press. */
   longestTapMs?: number;

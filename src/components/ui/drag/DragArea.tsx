@@ -2,17 +2,20 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { fingerDown, fingerUp } from '../buttons/finger';
 import { isStrayTap } from '../buttons/strayTap';
+import { adjustableProps } from './adjustable';
 import { SLOP, type DragAreaProps, type DragHandling, type Finger } from './drag';
 
 const SLOWEST_TAP_MS = 10_000;
 
 /** Follows a finger that drags. */
-export function DragArea({ flex, children, ...handling }: DragAreaProps) {
+export function DragArea({ testID, adjustable, style, children, ...handling }: DragAreaProps) {
   return (
     <GestureDetector gesture={gestureFor(handling)}>
       <View
         collapsable={false}
-        style={{ flex }}
+        testID={testID}
+        {...(adjustable && adjustableProps(adjustable))}
+        style={style}
         onTouchStart={(touch) => noteTouch(handling.name, touch)}
       >
         {children}

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { fingerDown, fingerUp } from '../buttons/finger';
 import { isStrayTap } from '../buttons/strayTap';
+import { cssClass, likeView } from '../layout/cssClass.web';
+import { sliderAttributes } from './adjustable';
 import { SLOP, type DragAreaProps, type DragHandling } from './drag';
 import { useTouchScrollLock } from './useTouchScrollLock';
 
 /** On plain pointer events, since gesture-handler's web side measures the page on every move. */
-export function DragArea({ flex, children, ...handling }: DragAreaProps) {
+export function DragArea({ testID, adjustable, style, children, ...handling }: DragAreaProps) {
   const area = useRef<HTMLDivElement>(null);
   const press = useRef<Press | null>(null);
   useTouchScrollLock(area, () => press.current?.grabbed ?? false);
@@ -22,8 +24,14 @@ export function DragArea({ flex, children, ...handling }: DragAreaProps) {
   }, []);
 
   const touchAction = handling.scrollsPast ? 'pan-y' : 'none';
+  const touches = cssClass({ touchAction, userSelect: 'none', pointerEvents: 'auto' });
   return (
-    <div ref={area} style={{ flex, touchAction, userSelect: 'none' }}>
+    <div
+      ref={area}
+      data-testid={testID}
+      {...(adjustable && sliderAttributes(adjustable))}
+      {...likeView(style, touches)}
+    >
       {children}
     </div>
   );

@@ -44,7 +44,14 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   }
 
   return (
-    <DragArea name={label} flex={1} scrollsPast onGrab={slideTo} onMove={slideTo} onRelease={letGo}>
+    <DragArea
+      name={label}
+      style={styles.area}
+      scrollsPast
+      onGrab={slideTo}
+      onMove={slideTo}
+      onRelease={letGo}
+    >
       <View
         {...adjustableProps({
           label,
@@ -70,5 +77,6 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1 },
   slider: { height: TARGET, justifyContent: 'center' },
 });

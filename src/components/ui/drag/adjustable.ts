@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { ViewProps } from 'react-native';
 
 export interface Adjustable {
@@ -16,28 +17,33 @@ const KEY_DIRECTIONS: Record<string, 1 | -1> = {
   ArrowDown: -1,
 };
 
-/** Props that let a screen reader, or a browser's arrow keys, work a control that others drag. */
-export function adjustableProps({ label, min, max, now, text, onStep }: Adjustable) {
-  const props: ViewProps = {
-    accessible: true,
+/** What a browser needs for a screen reader, or the arrow keys, to work a control that others drag. */
+export function sliderAttributes({ label, min, max, now, text, onStep }: Adjustable) {
+  return {
+    role: 'slider',
     tabIndex: 0,
-    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': min,
     'aria-valuemax': max,
     'aria-valuenow': now,
     'aria-valuetext': text,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: ({ nativeEvent }) =>
-      onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
-  };
-  return {
-    ...props,
     onKeyDown(event: { key: string; preventDefault(): void }) {
       const direction = KEY_DIRECTIONS[event.key];
       if (!direction) return;
       event.preventDefault();
       onStep(direction);
     },
+  } as const;
+}
+
+/** The same for a View, on any platform. */
+export function adjustableProps(adjustable: Adjustable): ViewProps {
+  return {
+    ...omit(sliderAttributes(adjustable), ['role']),
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) =>
+      adjustable.onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
   };
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import type { Adjustable } from './adjustable';
 
 /** How far a finger goes sideways before it drags an area that can be scrolled past. */
 export const SLOP = 6;
@@ -22,8 +23,8 @@ export interface DragHandling {
   onRelease: (completed: boolean) => void;
 }
 
-export interface DragAreaProps extends DragHandling {
-  /** Its share of the room in a row. */
-  flex?: number;
-  children: ReactNode;
+export interface DragAreaProps
+  extends DragHandling, Pick<ViewProps, 'testID' | 'style' | 'children'> {
+  /** How it is worked without dragging. */
+  adjustable?: Adjustable;
 }

@@ -3,12 +3,16 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import type { MovingViewProps } from './moving';
 
 /** A view that slides sideways or turns when its handle is told to, without rendering. */
-export function MovingView({ ref, motion, style, ...props }: MovingViewProps) {
+export function MovingView({ ref, motion, style, testID, children }: MovingViewProps) {
   const position = useSharedValue(0);
   useImperativeHandle(ref, () => ({ moveTo: (to) => position.set(to) }), [position]);
   const moved = useAnimatedStyle(() => ({
     transform:
       motion === 'slide' ? [{ translateX: position.get() }] : [{ rotate: `${position.get()}deg` }],
   }));
-  return <Animated.View {...props} style={[style, moved]} />;
+  return (
+    <Animated.View testID={testID} style={[style, moved]}>
+      {children}
+    </Animated.View>
+  );
 }

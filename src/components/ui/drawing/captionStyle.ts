@@ -4,7 +4,7 @@ import { fonts } from '@/theme/fonts';
 import { textSizes } from '@/theme/metrics';
 
 export interface CaptionProps {
-  at: { left: number; top: number; width: number };
+  at: { left: number; top: number; width?: number };
   testID?: string;
   color?: ColorName;
   /** The picture was laid out for text of this scale, so the system does not scale it again. */
@@ -16,12 +16,14 @@ export interface CaptionProps {
   align?: 'left' | 'center' | 'right';
   /** For a text of several lines, how far apart they are. */
   pitch?: number;
+  /** Draws a line down its left side, this far from the words. */
+  ruledAt?: number;
   children: ReactNode;
 }
 
 /** Only what means the same to React Native and to a browser. */
 export function captionStyle(
-  { color = 'text', scale, size = 'small', bold, align = 'left', pitch }: CaptionProps,
+  { color = 'text', scale, size = 'small', bold, align = 'left', pitch, ruledAt }: CaptionProps,
   colors: Colors,
 ) {
   return {
@@ -31,5 +33,13 @@ export function captionStyle(
     lineHeight: pitch ?? textSizes[size].lineHeight * scale,
     textAlign: align,
     color: colors[color],
+    ...(ruledAt !== undefined &&
+      ({
+        paddingLeft: ruledAt,
+        borderStyle: 'solid',
+        borderWidth: 0,
+        borderLeftWidth: 1,
+        borderColor: colors.outline,
+      } as const)),
   } as const;
 }

@@ -6,7 +6,9 @@ export interface MovingHandle {
   moveTo(position: number): void;
 }
 
-export interface MovingViewProps extends ViewProps {
+export interface MovingViewProps extends Pick<ViewProps, 'testID' | 'style' | 'children'> {
   ref: Ref<MovingHandle>;
   motion: 'slide' | 'turn';
+  /** It moves on every display frame, which only matters to public/index.html. */
+  gliding?: boolean;
 }
