@@ -25,9 +25,10 @@ export function SliderTrack({ ref, thumbAt, markAt, color }: SliderTrackProps) {
 
 function hold(thumb: HTMLElement, offset: number | null) {
   const held = offset !== null;
+  thumb.style.transform = held ? `translateX(${offset}px)` : '';
+  if (held === thumb.hasAttribute('data-gliding')) return;
   thumb.toggleAttribute('data-gliding', held);
   thumb.style.setProperty('--held-left', held ? '0px' : null);
-  thumb.style.transform = held ? `translateX(${offset}px)` : '';
 }
 
 const classes = {
