@@ -77,6 +77,8 @@ test('the button that confirms is never where Delete was, at any size', async ({
   await openList(page, [walker]);
   for (const size of [PHONE, { width: 640, height: 360 }, { width: 1180, height: 820 }]) {
     await page.setViewportSize(size);
+    // A list that changes its columns is drawn anew, and would drop the focus before Enter.
+    await page.reload();
     await page.getByTestId('project-menu').press('Enter');
     const asks = await page.getByTestId('delete-project').boundingBox();
     await page.getByTestId('delete-project').press('Enter');
