@@ -7,7 +7,7 @@ import { hasValidLimits, nextMotor, tidyMotor } from '@/lib/project/motorEdits';
 import { editor, goToFrame, useEditorStore } from './editor';
 import { addFrame } from './edits';
 import { newId } from './newId';
-import { endMotion, player, usePlaybackStore } from './playback';
+import { endIfRunning, player, usePlaybackStore } from './playback';
 import { finishTyping, useTypingStore } from './typing';
 
 // What a sheet does with the pending edit.
@@ -92,7 +92,7 @@ export function saveDraft() {
 export function stepFrame(direction: 1 | -1): boolean {
   const saved = saveDraft();
   if (!saved?.frame) return false;
-  endMotion('testFrame');
+  endIfRunning('testFrame');
 
   const frames = () => useEditorStore.getState().project.frames;
   const frameIndex = indexOfFrame(useEditorStore.getState().project, saved.frame.id);
@@ -104,8 +104,8 @@ export function stepFrame(direction: 1 | -1): boolean {
 
 /** A motion that a sheet began ends with it, and the editor stays on the frame last shown. */
 export function endDraft() {
-  endMotion('testFrame');
-  endMotion('tryMotor');
+  endIfRunning('testFrame');
+  endIfRunning('tryMotor');
   useTypingStore.setState(useTypingStore.getInitialState());
   editor.cancel();
   if (original?.frame && !usePlaybackStore.getState().motion) goToFrame(original.frame.id);

@@ -22,6 +22,6 @@ export function useMotion(kind: MotionKind): boolean {
 }
 
 /** Stops the robot if its motion is of this kind, and leaves any other running. */
-export function endMotion(kind: MotionKind) {
+export function endIfRunning(kind: MotionKind) {
   if (isRunning(kind)) player.endMotion();
 }
