@@ -1,10 +1,10 @@
-import { isEqual, sumBy } from 'es-toolkit';
+import { isEqual, memoize, sumBy } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
 import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
-import { roundedBox } from '@/components/ui/drawing/shape';
+import { boxFromHere } from '@/components/ui/drawing/shape';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import type { CardFacts } from './cardFacts';
@@ -32,7 +32,7 @@ export const CardLanes = memo(function CardLanes({ cards, size, menus, lifted }:
   const left = cards[0]?.left ?? 0;
   const width = sumBy(cards, (card) => card.width);
   const placed = cards.map((card) => ({ ...card, left: card.left - left }));
-  const pills = placed.flatMap((card) => pillsOf(card, size));
+  const pills = pillsOf(placed, size);
   const dots = placed.map((card) => `M${card.left + card.width - 11} 9v0.1m0 5v0.1m0 5v0.1`);
 
   return (
@@ -71,15 +71,18 @@ function numberColumn(card: CardFacts, { headerHeight, panelScale }: StripSize) 
   return { left: card.left + card.width - width - space.xs, top: headerHeight, width };
 }
 
-function pillsOf(card: CardFacts, size: StripSize): string[] {
+function pillsOf(cards: CardFacts[], size: StripSize): string[] {
   const { laneHeight, panelScale } = size;
-  const column = numberColumn(card, size);
   const height = Math.min(PILL.height * panelScale, laneHeight - 2);
-  return card.lanes.map(({ motor, from, to }, lane) => {
-    const width = PILL[motor.type] * panelScale;
-    const top = column.top + (lane + 0.5) * laneHeight - height / 2;
-    const left = column.left + (column.width - width) / 2;
-    return from === to ? '' : roundedBox(left, top, width, height, radius.sm);
+  const outline = memoize((width: number) => boxFromHere(width, height, radius.sm));
+  return cards.flatMap((card) => {
+    const column = numberColumn(card, size);
+    return card.lanes.map(({ motor, from, to }, lane) => {
+      const width = PILL[motor.type] * panelScale;
+      const top = column.top + (lane + 0.5) * laneHeight - height / 2;
+      const left = column.left + (column.width - width) / 2;
+      return from === to ? '' : `M${left} ${top}${outline(width)}`;
+    });
   });
 }
 

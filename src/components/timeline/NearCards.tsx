@@ -1,5 +1,5 @@
 import { groupBy, range as count } from 'es-toolkit';
-import type { Ref } from 'react';
+import { useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MovingHandle } from '@/components/ui/drawing/moving';
 import { MovingView } from '@/components/ui/drawing/MovingView';
@@ -7,7 +7,7 @@ import { useEditorStore } from '@/store/editor';
 import { posedFrame } from '@/store/posing';
 import { themedStyles } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
-import { cardFacts, type CardFacts } from './cardFacts';
+import { createCardReader, type CardFacts } from './cardFacts';
 import { CardHeading, cardOutline } from './CardHeading';
 import { CardLanes } from './CardLanes';
 import { FrameCard } from './FrameCard';
@@ -27,12 +27,12 @@ interface Props extends StripProps {
 
 export function NearCards({ drag, carry, ...strip }: Props) {
   const { layout, size } = strip;
-  const { timeline } = layout;
   const near = useNearCards(strip);
   const selecting = useEditorStore((state) => state.selection.selecting);
   const range = useEditorStore((state) => state.selection.range);
   const loop = useEditorStore((state) => state.project.loop);
   const posed = useEditorStore(posedFrame);
+  const readCard = useMemo(() => createCardReader(layout, loop), [layout, loop]);
   if (!near) return null;
 
   // The held card stays however far the strip scrolls: a browser drops a touch whose target goes.
@@ -41,12 +41,12 @@ export function NearCards({ drag, carry, ...strip }: Props) {
   if (drag && drag.from > near.last) shown.push(drag.from);
 
   const cards = shown.flatMap((index) => {
-    const frame = timeline.storedFrames[index];
-    const { left, width } = boundsOf(layout, index);
-    const at = { left: left + shiftOf(drag, layout, index), width };
-    return frame ? [cardFacts({ timeline, loop, posed }, frame, index, at)] : [];
+    const card = readCard(index, posed);
+    const shift = shiftOf(drag, layout, index);
+    return card && shift ? { ...card, left: card.left + shift } : (card ?? []);
   });
   const held = cards.find(({ index }) => index === drag?.from);
+  // A drag parts a run where its cards move differently, and gives the held card one of its own.
   const runs = groupBy(cards, (card) => {
     const { left } = boundsOf(layout, card.index);
     const side = Math.sign(card.index - (drag?.from ?? -1));

@@ -1,35 +1,42 @@
 import { startTransition, useLayoutEffect, useState } from 'react';
 import type { FrameRange } from '@/lib/project/model';
+import { clamp } from '@/lib/range';
 import type { StripProps } from './strip';
 import { spanAt } from './stripLayout';
 
-/** Scrolling is noticed in steps of this width, so that most of it renders nothing. */
-const STEP = 250;
 /** How far beyond each end of the view cards are drawn. */
-const OVERSCAN = { still: 80, scrolling: 400 };
+const OVERSCAN = {
+  still: 80,
+  /** Scrolling renders nothing until this little is left, and then draws as far as `ahead`. */
+  least: 150,
+  ahead: 400,
+  /** Cards that were passed stay for this far, since a finger often turns back. */
+  kept: 800,
+};
 
 /** The cards worth drawing: those in view and their neighbours. Null until it is known which. */
 export function useNearCards({ layout, size, scroller }: StripProps): FrameRange | null {
-  const [reach, setReach] = useState<{ offset: number; beyond: number } | null>(null);
+  // The offsets between which the view is full.
+  const [drawn, setDrawn] = useState<{ from: number; to: number } | null>(null);
 
   useLayoutEffect(() => {
-    let noticedAt = Infinity;
+    let [from, to] = [0, 0];
     return scroller.watch((offset, jumped) => {
+      const { still, least, ahead, kept } = OVERSCAN;
       if (jumped) {
-        noticedAt = Infinity;
-        setReach({ offset, beyond: OVERSCAN.still });
-      } else if (Math.abs(offset - noticedAt) >= STEP) {
-        noticedAt = offset;
+        from = offset - still;
+        to = offset + still;
+        setDrawn({ from, to });
+      } else if (offset - from < least || to - offset < least) {
+        from = clamp(from, offset - kept, offset - ahead);
+        to = clamp(to, offset + ahead, offset + kept);
         // These cards are drawn in slices, between which the robot and the display get their turn.
-        startTransition(() => setReach({ offset, beyond: OVERSCAN.scrolling }));
+        startTransition(() => setDrawn({ from, to }));
       }
     });
   }, [scroller]);
 
   return (
-    reach && {
-      first: spanAt(layout, reach.offset - reach.beyond),
-      last: spanAt(layout, reach.offset + size.viewWidth + reach.beyond),
-    }
+    drawn && { first: spanAt(layout, drawn.from), last: spanAt(layout, drawn.to + size.viewWidth) }
   );
 }

@@ -37,10 +37,16 @@ export function circle(x: number, y: number, radius: number): string {
 }
 
 export function roundedBox(x: number, y: number, width: number, height: number, radius: number) {
+  return `M${x} ${y}${boxFromHere(width, height, radius)}`;
+}
+
+/** A rounded box whose top left is wherever the path has got to. */
+export function boxFromHere(width: number, height: number, radius: number): string {
   const r = Math.min(radius, width / 2, height / 2);
+  const [across, down] = [width - 2 * r, height - 2 * r];
   const corner = (dx: number, dy: number) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
   return (
-    `M${x + r} ${y}H${x + width - r}${corner(1, 1)}V${y + height - r}${corner(-1, 1)}` +
-    `H${x + r}${corner(-1, -1)}V${y + r}${corner(1, -1)}`
+    `m${r} 0h${across}${corner(1, 1)}v${down}${corner(-1, 1)}` +
+    `h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}`
   );
 }
