@@ -134,7 +134,9 @@ export function valueAfter(
   looped = false,
 ): number {
   const frame = timeline.frames[place];
-  const source = frame && valueIn(frame, motor).hold ? speedSource(timeline, motor, place) : frame;
+  const own = frame && valueIn(frame, motor);
+  if (own && !own.hold) return own.target;
+  const source = own && speedSource(timeline, motor, place);
   if (source) return valueIn(source, motor).target;
   return looped ? valueAfter(timeline, motor, timeline.frames.length - 1) : restOf(motor);
 }
