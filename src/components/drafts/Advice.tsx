@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { FieldWarning } from '@/components/ui/fields/FieldWarning';
 import { Hint } from '@/components/ui/text/Hint';
 import type { MessageAction } from '@/components/ui/text/Message';
+import { useQuickT } from '@/i18n/quickT';
 import { useTypingStore } from '@/store/typing';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -24,7 +24,7 @@ interface Props {
 
 /** The one place for all that a sheet has to say, so a warning is seen wherever its field is. */
 export function Advice({ hints, warnings, fault, refused, action }: Props) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const colors = useColors();
   const typed = useTypingStore((state) => state.warning);
   const allWarnings = compact([

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Advice } from '@/components/drafts/Advice';
 import { tooFastText } from '@/components/ranges/wayInText';
 import { textFault } from '@/components/ui/fields/TextField';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { formatSeconds } from '@/i18n/format';
+import { useQuickT } from '@/i18n/quickT';
 import { timelineWith } from '@/lib/editor/pending';
 import { findTooFast } from '@/lib/motion/servoSpeed';
 import { MAX_FRAMES, NOTE_LENGTH } from '@/lib/project/model';
@@ -13,7 +13,7 @@ import { setNumber } from '@/store/typing';
 import { useWindowShape } from '@/theme/metrics';
 
 export function FrameAdvice({ index, refused }: { index: number; refused: boolean }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { tablet } = useWindowShape();
   const connected = useConnected();
   const project = useOpenProject();

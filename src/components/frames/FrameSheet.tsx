@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftNumber } from '@/components/drafts/DraftNumber';
 import { DraftRoute } from '@/components/drafts/DraftRoute';
@@ -12,6 +11,7 @@ import { DraftSheet } from '@/components/ui/sheets/DraftSheet';
 import { useSheetExit } from '@/components/ui/sheets/useSheetExit';
 import { Hint } from '@/components/ui/text/Hint';
 import { PanelText, Text } from '@/components/ui/text/Text';
+import { useQuickT } from '@/i18n/quickT';
 import { draftIndex } from '@/lib/editor/draftNumbers';
 import { NOTE_LENGTH } from '@/lib/project/model';
 import { textProblem } from '@/lib/project/typedText';
@@ -42,7 +42,7 @@ export function FrameSheet() {
 }
 
 function FrameForm() {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { tablet, uprightPhone } = useWindowShape();
   const exit = useSheetExit(hasDraftChanges);
   const index = useEditorStore(draftIndex);
@@ -93,7 +93,7 @@ function FrameForm() {
 }
 
 function Note() {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const note = useEditorStore((state) => state.pending?.frame?.note ?? '');
   return (
     <BoxedInput

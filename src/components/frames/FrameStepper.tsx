@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { Row } from '@/components/ui/layout/Row';
 import { PanelText, Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/components/ui/text/useAnnouncement';
+import { useQuickT } from '@/i18n/quickT';
 import { MAX_FRAMES } from '@/lib/project/model';
 import { useEditorStore } from '@/store/editor';
 import { useWindowShape } from '@/theme/metrics';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function FrameStepper({ index, onStep }: Props) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { uprightPhone, panelScale } = useWindowShape();
   const total = useEditorStore((state) => state.project.frames.length);
   const atLast = index === total - 1;

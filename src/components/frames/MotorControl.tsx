@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftNumber, useDraftNumber } from '@/components/drafts/DraftNumber';
 import { fieldLabel } from '@/components/drafts/fieldText';
@@ -7,6 +6,7 @@ import { valueText } from '@/components/motors/valueText';
 import { Slider } from '@/components/ui/drag/Slider';
 import { Toggle } from '@/components/ui/fields/Toggle';
 import { Text } from '@/components/ui/text/Text';
+import { useQuickT } from '@/i18n/quickT';
 import { valueBeforeDraft } from '@/lib/editor/draftNumbers';
 import { rangeOf, type Motor } from '@/lib/project/model';
 import { setHold } from '@/store/draft';
@@ -17,7 +17,7 @@ import { space, useWindowShape } from '@/theme/metrics';
 
 /** One motor's row in the frame editor. It reads its own part of the draft, and redraws alone. */
 export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor }) {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { uprightPhone } = useWindowShape();
   const hold = useEditorStore((state) => state.pending?.frame?.values[motor.id]?.hold ?? false);
   const label = fieldLabel(t, motor);

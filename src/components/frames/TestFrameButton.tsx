@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
+import { useQuickT } from '@/i18n/quickT';
 import { useConnected } from '@/store/connection';
 import { stopTest, testFrame } from '@/store/draft';
 import { useMotion } from '@/store/playback';
@@ -9,7 +9,7 @@ import { useWindowShape } from '@/theme/metrics';
 
 /** Reads Stop while its test runs. */
 export function TestFrameButton() {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const { sidewaysPhone } = useWindowShape();
   const connected = useConnected();
   const testing = useMotion('testFrame');
