@@ -66,8 +66,8 @@ test('a swipe scrolls, and picks no card up', async ({ page }) => {
   await touch.down(await centreOf(cards(page).nth(8)));
   await touch.moveTo({ x: 100 }, 4);
   await touch.up();
-  await expect(cards(page).first()).not.toHaveAccessibleName(/^Frame 1,/);
-  expect(await scrollOf(page)).toBeGreaterThan(300);
+  await expect.poll(() => scrollOf(page)).toBeGreaterThan(300);
+  await expect(page.getByLabel(/^Frame 1,/)).not.toBeInViewport();
   await expect(page.getByTestId('undo')).toBeDisabled();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await cards(page).count()).toBeLessThan(25);
