@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { DOUBLE_TAP_MS } from '@/lib/doubleTap';
 import type { Command, Selection } from '@/lib/editor/command';
 import { extendedRange, pickedRange, rangeBetween } from '@/lib/editor/picking';
 import * as commands from '@/lib/editor/rangeCommands';
@@ -8,8 +9,6 @@ import type { FrameRange, Group, Motor } from '@/lib/project/model';
 import { nextStretch, type Stretch, type Tempo } from '@/lib/project/stretch';
 import { editor, useEditorStore } from './editor';
 import { player } from './playback';
-
-const DOUBLE_TAP_MS = 450;
 
 let lastPick = { index: -1, atMs: 0 };
 

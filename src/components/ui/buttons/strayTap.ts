@@ -1,4 +1,5 @@
-const DOUBLE_TAP_MS = 450;
+import { DOUBLE_TAP_MS } from '@/lib/doubleTap';
+
 const SAME_SPOT = 24;
 
 export interface Tap {
