@@ -147,5 +147,3 @@ export function createPretendBoard(options: BoardOptions = {}) {
     },
   };
 }
-
-export type PretendBoard = ReturnType<typeof createPretendBoard>;
