@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShowEditor } from '@/components/routing/useShowEditor';
 import { Button } from '@/components/ui/buttons/Button';
 import { Touch } from '@/components/ui/buttons/Touch';
 import { Card } from '@/components/ui/layout/Card';
@@ -46,6 +47,7 @@ export function ProjectCard({ project, region }: Props<StoredProject>) {
 
 function Openable({ name, project, region }: Props<Project> & { name: string }) {
   const { t, i18n } = useTranslation();
+  const showEditor = useShowEditor();
   const motors = t('projects.motors', { count: project.motors.length });
   const frames = t('projects.frames', { count: project.frames.length });
   const when = formatDateTime(project.updatedAt, i18n.language, region);
@@ -54,9 +56,7 @@ function Openable({ name, project, region }: Props<Project> & { name: string }) 
     <Touch
       testID="project-card"
       label={[name, motors, frames, edited].join(', ')}
-      onPress={() =>
-        router.navigate({ pathname: '/project/[projectId]', params: { projectId: project.id } })
-      }
+      onPress={() => showEditor(project.id)}
       style={styles.fill}
     >
       <NamedCard name={name}>
