@@ -4,13 +4,14 @@ import { Drawing } from '@/components/ui/drawing/Drawing';
 import { Icon } from '@/components/ui/text/Icon';
 import type { Motor } from '@/lib/project/model';
 import { useColors } from '@/theme/colors';
-import { space, textSizes } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
 import type { KnobTrack } from './knobTrack';
 import { MotorReadout } from './MotorReadout';
 import { Spokes } from './Spokes';
 import type { TileSize } from './tileGrid';
 import { tileShapes } from './tileShapes';
 
+const PADDING = { left: space.sm, right: space.sm, top: space.xs, bottom: space.xs };
 const PORT_WIDTH = 24;
 /** Wide enough for "180°" and "-100%". */
 const READOUT_WIDTH = { servo: 42, dc: 60 };
@@ -25,40 +26,23 @@ interface Props {
 export function TileFace({ motor, typeName, size, track }: Props) {
   const colors = useColors();
   const { width, height, compact, panelScale: scale } = size;
+  const { left, right, top, bottom } = PADDING;
   const textSize = compact ? 'small' : 'body';
-  const foot = height - space.xs - textSizes[textSize].lineHeight * scale;
-  const inner = width - 2 * space.sm;
-  const portWidth = PORT_WIDTH * scale;
-  const readoutWidth = READOUT_WIDTH[motor.type] * scale;
-  const atRight = (top: number, room: number) => ({
-    left: width - space.sm - room,
-    top,
-    width: room,
-  });
+  const besideLabel = compact ? 0 : READOUT_WIDTH[motor.type] * scale;
 
   return (
     <>
       <Drawing width={width} height={height} shapes={tileShapes(track, size, motor, colors)} />
-      <Caption
-        at={{ left: space.sm, top: space.xs, width: portWidth }}
-        color="secondary"
-        scale={scale}
-        bold
-      >
+      <Caption inset={{ left, top }} color="secondary" scale={scale} bold>
         {motor.port}
       </Caption>
       {!compact && (
-        <Caption
-          at={atRight(space.xs, inner - portWidth)}
-          color="secondary"
-          scale={scale}
-          align="right"
-        >
+        <Caption inset={{ right, top }} color="secondary" scale={scale}>
           {typeName}
         </Caption>
       )}
       <Caption
-        at={{ left: space.sm, top: foot, width: inner - (compact ? 0 : readoutWidth) }}
+        inset={{ left, right: right + besideLabel, bottom }}
         scale={scale}
         size={textSize}
         bold
@@ -67,7 +51,7 @@ export function TileFace({ motor, typeName, size, track }: Props) {
         {motor.label}
       </Caption>
       <Caption
-        at={atRight(compact ? space.xs : foot, readoutWidth)}
+        inset={compact ? { left, right, top } : { left, right, bottom }}
         color="primaryText"
         scale={scale}
         size={textSize}
@@ -77,7 +61,7 @@ export function TileFace({ motor, typeName, size, track }: Props) {
         <MotorReadout motor={motor} />
       </Caption>
       {motor.reversed && (
-        <View style={[styles.reversed, { left: space.sm + portWidth }]}>
+        <View style={[styles.reversed, { left: left + PORT_WIDTH * scale }]}>
           <Icon name="reversed" color="secondary" size={14} />
         </View>
       )}

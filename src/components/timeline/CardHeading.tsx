@@ -23,7 +23,7 @@ export function cardOutline({ card, border }: Colors) {
 }
 
 export function CardHeading({ card, size }: { card: CardFacts; size: StripSize }) {
-  const { index, width, frame, tooFast } = card;
+  const { index, frame, tooFast } = card;
   const number = index + 1;
   const t = useQuickT();
   const colors = useColors();
@@ -32,7 +32,7 @@ export function CardHeading({ card, size }: { card: CardFacts; size: StripSize }
   const onLine = (line: number, indent: number) => ({
     left: space.sm + indent,
     top: 2 + line * lineHeight,
-    width: width - space.sm - indent - space.xs,
+    right: 0,
   });
   const numberWidth = (String(number).length * DIGIT_WIDTH + 6) * scale;
   const noteAt = onLine(narrow ? 2 : 1, tooFast ? WARNING_WIDTH : 0);
@@ -46,14 +46,18 @@ export function CardHeading({ card, size }: { card: CardFacts; size: StripSize }
           shapes={warningSign(space.sm + 7, noteAt.top + lineHeight / 2, colors)}
         />
       )}
-      <Caption at={onLine(0, 0)} scale={scale} bold>
+      <Caption inset={onLine(0, 0)} scale={scale} bold>
         {number}
       </Caption>
-      <Caption at={narrow ? onLine(1, 0) : onLine(0, numberWidth)} color="secondary" scale={scale}>
+      <Caption
+        inset={narrow ? onLine(1, 0) : onLine(0, numberWidth)}
+        color="secondary"
+        scale={scale}
+      >
         {t('amount.seconds', { amount: formatSeconds(frame.durationMs) })}
       </Caption>
       {frame.note !== '' && (
-        <Caption typed at={noteAt} scale={scale}>
+        <Caption typed inset={noteAt} scale={scale}>
           {frame.note}
         </Caption>
       )}

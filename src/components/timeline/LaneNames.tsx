@@ -20,11 +20,7 @@ export function LaneNames({ size, scroller, top }: Props) {
   const motors = useEditorStore((state) => state.project.motors);
   const { namesWidth, headerHeight, laneHeight, cardHeight, panelScale } = size;
   const middleOf = (lane: number) => headerHeight + (lane + 0.5) * laneHeight;
-  const nameAt = (lane: number) => ({
-    left: 3 * DOT,
-    top: middleOf(lane) - (textSizes.small.lineHeight * panelScale) / 2,
-    width: namesWidth - 3 * DOT,
-  });
+  const halfLine = (textSizes.small.lineHeight * panelScale) / 2;
 
   return (
     <MotorRows
@@ -42,7 +38,15 @@ export function LaneNames({ size, scroller, top }: Props) {
         }))}
       />
       {motors.map(({ id, label }, lane) => (
-        <Caption key={id} testID="lane-name" at={nameAt(lane)} scale={panelScale} bold typed>
+        <Caption
+          key={id}
+          testID="lane-name"
+          inset={{ left: 3 * DOT, right: 0 }}
+          at={{ top: middleOf(lane) - halfLine }}
+          scale={panelScale}
+          bold
+          typed
+        >
           {label}
         </Caption>
       ))}

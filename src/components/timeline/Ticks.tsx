@@ -4,10 +4,10 @@ import { Caption } from '@/components/ui/drawing/Caption';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
 import { useQuickT } from '@/i18n/quickT';
 import { placeAt, placeOf, startOf, storedAt } from '@/lib/motion/timeline';
-import { space, textSizes } from '@/theme/metrics';
+import { space } from '@/theme/metrics';
 import type { StripProps } from './strip';
 import { boundsOf, passShown } from './stripLayout';
-import { RULER_HEIGHT, STRIP_MARGIN } from './stripSize';
+import { STRIP_MARGIN } from './stripSize';
 import { useNearCards } from './useNearCards';
 
 const LEAST_GAP = 72;
@@ -47,10 +47,15 @@ export function EvenTicks({ layout: { timeline, width }, size }: StripProps) {
 
 const Tick = memo(function Tick({ left, ms, scale }: { left: number; ms: number; scale: number }) {
   const t = useQuickT();
-  const top = RULER_HEIGHT - space.sm - textSizes.small.lineHeight * scale;
   // The words stand clear of a playhead that rests on the tick.
   return (
-    <Caption at={{ left, top }} color="secondary" scale={scale} ruledAt={STRIP_MARGIN + 2}>
+    <Caption
+      inset={{ bottom: space.sm }}
+      at={{ left }}
+      color="secondary"
+      scale={scale}
+      ruledAt={STRIP_MARGIN + 2}
+    >
       {t('amount.seconds', { amount: ms / 1000 })}
     </Caption>
   );

@@ -45,9 +45,7 @@ const VIEW = cssClass({
 
 /** Lays a plain element out as a View, for a style whose values are CSS's too. */
 export function likeView(style: StyleProp<ViewStyle>, otherClass = '') {
-  const { left, top, width, height, ...look } = StyleSheet.flatten(style) as CSSProperties;
-  return {
-    className: `${VIEW} ${cssClass(look)} ${otherClass}`,
-    style: { left, top, width, height },
-  };
+  // These two differ from card to card, so they would make classes without end.
+  const { left, width, ...look } = StyleSheet.flatten(style) as CSSProperties;
+  return { className: `${VIEW} ${cssClass(look)} ${otherClass}`, style: { left, width } };
 }
