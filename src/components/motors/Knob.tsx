@@ -114,6 +114,7 @@ export function Knob({ motor, label, corner, track, value, onTap }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', flexDirection: 'row', pointerEvents: 'box-none' },
+  // Over the picture of the dials, which lies over the tiles.
+  bar: { position: 'absolute', zIndex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   handle: { width: TARGET, height: TARGET, borderRadius: MIDDLE, cursor: 'pointer' },
 });

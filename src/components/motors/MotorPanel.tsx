@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openMotorSheet } from '@/components/routing/editorSheets';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
+import { Drawing } from '@/components/ui/drawing/Drawing';
 import { Hint } from '@/components/ui/text/Hint';
 import { useQuickT } from '@/i18n/quickT';
 import { MAX_MOTORS } from '@/lib/project/model';
 import { useEditorStore } from '@/store/editor';
+import { useColors } from '@/theme/colors';
 import { AllValues } from './AllValues';
+import { dialShapes } from './dialShapes';
 import { MotorRows } from './MotorRows';
 import { MotorTile } from './MotorTile';
 import { createRowScroller } from './rowScroller';
@@ -14,11 +17,14 @@ import { TILE_GAP, type TileGrid } from './tileGrid';
 
 export function MotorPanel({ grid }: { grid: TileGrid }) {
   const t = useQuickT();
+  const colors = useColors();
   const motors = useEditorStore((state) => state.project.motors);
   const [scroller] = useState(createRowScroller);
   const { width, height, columns, viewHeight } = grid;
   const full = motors.length >= MAX_MOTORS;
-  const someHidden = Math.ceil(motors.length / columns) * height > viewHeight;
+  const tilesWidth = columns * (width + TILE_GAP) - TILE_GAP;
+  const tilesHeight = Math.ceil(motors.length / columns) * (height + TILE_GAP);
+  const someHidden = tilesHeight - TILE_GAP > viewHeight;
 
   return (
     <View>
@@ -28,11 +34,16 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
         hasKnobs
         style={{ height: viewHeight }}
         // The knobs are placed by the grid, so the tiles must wrap where it says.
-        contentStyle={[styles.tiles, { minWidth: columns * (width + TILE_GAP) - TILE_GAP }]}
+        contentStyle={[styles.tiles, { minWidth: tilesWidth }]}
       >
         {motors.map((motor, index) => (
           <MotorTile key={motor.id} motor={motor} index={index} size={grid} />
         ))}
+        <Drawing
+          width={tilesWidth}
+          height={tilesHeight}
+          shapes={dialShapes(motors, grid, colors)}
+        />
         <AddSlot
           testID="add-motor"
           label={t('motor.add')}

@@ -5,8 +5,11 @@ import { useAtPlayhead } from '@/hooks/useAtPlayhead';
 import { useQuickT } from '@/i18n/quickT';
 import { valueAt } from '@/lib/motion/timeline';
 import type { Motor } from '@/lib/project/model';
+import { themedStyles } from '@/theme/colors';
+import { radius } from '@/theme/metrics';
 import { Knob } from './Knob';
 import { knobTrack } from './knobTrack';
+import { Spokes } from './Spokes';
 import { TileFace } from './TileFace';
 import { tileCorner, type TileGrid } from './tileGrid';
 import { valueText } from './valueText';
@@ -19,10 +22,12 @@ interface Props {
 
 export const MotorTile = memo(function MotorTile({ motor, index, size }: Props) {
   const t = useQuickT();
+  const styles = useStyles();
   // What is spoken waits for a held knob to be let go, so turning one does not render its tile.
   const value = useAtPlayhead('resting', ({ timeline }, at) =>
     Math.round(valueAt(timeline, motor, at.elapsedMs, at.looped)),
   );
+  const corner = tileCorner(size, index);
   const track = knobTrack(size);
   const typeName = t(`motor.${motor.type}`);
   const shown = valueText(motor, value);
@@ -36,14 +41,15 @@ export const MotorTile = memo(function MotorTile({ motor, index, size }: Props) 
         testID="motor-tile"
         label={[motor.port, ...spoken].join(', ')}
         onPress={open}
-        style={{ width: size.width, height: size.height }}
+        style={[styles.tile, { width: size.width, height: size.height }]}
       >
-        <TileFace motor={motor} typeName={typeName} size={size} track={track} />
+        <TileFace motor={motor} typeName={typeName} size={size} />
       </Touch>
+      {motor.type === 'dc' && <Spokes motor={motor} corner={corner} track={track} />}
       <Knob
         motor={motor}
         label={t('editor.knob', { label: motor.label })}
-        corner={tileCorner(size, index)}
+        corner={corner}
         track={track}
         value={value}
         onTap={open}
@@ -51,3 +57,7 @@ export const MotorTile = memo(function MotorTile({ motor, index, size }: Props) 
     </>
   );
 });
+
+const useStyles = themedStyles(({ card, border }) => ({
+  tile: { borderWidth: 1, borderRadius: radius.md, borderColor: border, backgroundColor: card },
+}));

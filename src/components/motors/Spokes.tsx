@@ -10,14 +10,21 @@ import { SPEED, type Motor } from '@/lib/project/model';
 import { posedFrame } from '@/store/posing';
 import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
-import type { KnobTrack } from './knobTrack';
-import { wheelOver } from './tileShapes';
+import type { KnobTrack, Point } from './knobTrack';
+import { wheelOver } from './dialShapes';
 
 /** At full speed. Under half the angle between two spokes, or they would seem to run backwards. */
 const DEGREES_A_STEP = 30;
 
+interface Props {
+  motor: Motor;
+  /** Its tile's top left. */
+  corner: Point;
+  track: KnobTrack;
+}
+
 /** The spokes of a wheel, which turn only during play, scrubbing or posing. */
-export function Spokes({ motor, track }: { motor: Motor; track: KnobTrack }) {
+export function Spokes({ motor, corner, track }: Props) {
   const colors = useColors();
   const reducedMotion = useReducedMotion();
   const spokes = useRef<MovingHandle>(null);
@@ -40,7 +47,7 @@ export function Spokes({ motor, track }: { motor: Motor; track: KnobTrack }) {
       ref={spokes}
       testID="wheel"
       motion="turn"
-      style={[styles.wheel, { left: x - inner, top: y - inner, ...size }]}
+      style={[styles.wheel, { left: corner.x + x - inner, top: corner.y + y - inner, ...size }]}
     >
       <Drawing
         {...size}
