@@ -9,6 +9,7 @@ const SLOWEST_TAP_MS = 10_000;
 
 /** Follows a finger that drags. */
 export function DragArea({ testID, adjustable, style, children, ...handling }: DragAreaProps) {
+  const { onWidth } = handling;
   return (
     <GestureDetector gesture={gestureFor(handling)}>
       <View
@@ -16,6 +17,7 @@ export function DragArea({ testID, adjustable, style, children, ...handling }: D
         testID={testID}
         {...(adjustable && adjustableProps(adjustable))}
         style={style}
+        onLayout={onWidth && (({ nativeEvent }) => onWidth(nativeEvent.layout.width))}
         onTouchStart={(touch) => noteTouch(handling.name, touch)}
       >
         {children}

@@ -18,7 +18,9 @@ export function DragArea({ testID, adjustable, style, children, ...handling }: D
     if (!element) return;
     element.onpointerdown = (down) => {
       if (press.current?.held || down.button !== 0) return;
-      press.current = followPress(down, element.getBoundingClientRect().left, () => latest());
+      const { left, width } = element.getBoundingClientRect();
+      latest().onWidth?.(width);
+      press.current = followPress(down, left, () => latest());
     };
     return () => press.current?.end();
   }, []);

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fitToRange, type Range } from '@/lib/range';
 import { createThrottle } from '@/lib/throttle';
 import { TARGET } from '@/theme/metrics';
-import { adjustableProps } from './adjustable';
 import type { Finger } from './drag';
 import { DragArea } from './DragArea';
 import { THUMB, type HoldThumb } from './sliderParts';
@@ -46,37 +45,25 @@ export function Slider({ label, value, valueText, range, color, mark, onChange }
   return (
     <DragArea
       name={label}
-      style={styles.area}
+      adjustable={{
+        label,
+        ...range,
+        now: value,
+        text: valueText,
+        onStep: (direction) => onChange(fitToRange(value + direction * range.step, range)),
+      }}
       scrollsPast
+      onWidth={(width) => (trackLength.current = width - THUMB.size)}
       onGrab={slideTo}
       onMove={slideTo}
       onRelease={letGo}
+      style={styles.slider}
     >
-      <View
-        {...adjustableProps({
-          label,
-          ...range,
-          now: value,
-          text: valueText,
-          onStep: (direction) => onChange(fitToRange(value + direction * range.step, range)),
-        })}
-        onLayout={({ nativeEvent }) =>
-          (trackLength.current = nativeEvent.layout.width - THUMB.size)
-        }
-        style={styles.slider}
-      >
-        <SliderTrack
-          ref={holdThumb}
-          thumbAt={shareOf(value)}
-          markAt={shareOf(mark)}
-          color={color}
-        />
-      </View>
+      <SliderTrack ref={holdThumb} thumbAt={shareOf(value)} markAt={shareOf(mark)} color={color} />
     </DragArea>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
-  slider: { height: TARGET, justifyContent: 'center' },
+  slider: { flex: 1, height: TARGET, justifyContent: 'center' },
 });

@@ -17,6 +17,8 @@ export interface DragHandling {
   name: string;
   /** Waits for a tap or a sideways move, and leaves a finger that goes up or down to scroll. */
   scrollsPast?: boolean;
+  /** Tells the area's width, before any grab. */
+  onWidth?: (width: number) => void;
   onGrab: (finger: Finger) => void;
   onMove: (finger: Finger) => void;
   /** Follows every grab. One that the system cut short, or a stray tap, is not `completed`. */
