@@ -17,7 +17,11 @@ test.each(Object.entries(ROOMS))('on a %s, any number of motors stays usable', (
       const { tiles, strip, motorsWidth } = sizeEditor({ ...room, panelScale }, count, true);
       expect(tiles.columns * (tiles.width + TILE_GAP) - TILE_GAP).toBeLessThanOrEqual(motorsWidth);
       expect(tiles.viewHeight).toBeGreaterThanOrEqual(tiles.height);
-      expect(knobTrack(tiles).radius).toBeGreaterThanOrEqual(30);
+      const { radius, wheel } = knobTrack(tiles);
+      expect(radius).toBeGreaterThanOrEqual(30);
+      expect(wheel.radius).toBeGreaterThanOrEqual(10);
+      // Clear of the readout, whose minus sign it would hide.
+      expect(wheel.y - wheel.radius).toBeGreaterThanOrEqual(4 + 20 * panelScale);
       expect(strip.laneHeight).toBeGreaterThanOrEqual(18);
       expect(strip.viewWidth).toBeGreaterThan(strip.leastCardWidth);
     }

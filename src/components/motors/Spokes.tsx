@@ -11,7 +11,6 @@ import { posedFrame } from '@/store/posing';
 import { shownValue } from '@/store/shownValues';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import type { KnobTrack, Point } from './knobTrack';
-import { wheelOver } from './dialShapes';
 
 /** At full speed. Under half the angle between two spokes, or they would seem to run backwards. */
 const DEGREES_A_STEP = 30;
@@ -39,7 +38,7 @@ export function Spokes({ motor, corner, track }: Props) {
     spokes.current?.moveTo(Math.round(degrees.current % 360));
   });
 
-  const { x, y, radius } = wheelOver(track);
+  const { x, y, radius } = track.wheel;
   const inner = radius - 2;
   const size = { width: 2 * inner, height: 2 * inner };
   return (

@@ -8,6 +8,7 @@ import type { TileSize } from './tileGrid';
 
 const PADDING = { left: space.sm, right: space.sm, top: space.xs, bottom: space.xs };
 const PORT_WIDTH = 24;
+const REVERSED_MARK = 14;
 /** Wide enough for "180°" and "-100%". */
 const READOUT_WIDTH = { servo: 42, dc: 60 };
 
@@ -21,7 +22,11 @@ export function TileFace({ motor, typeName, size }: Props) {
   const { compact, panelScale: scale } = size;
   const { left, right, top, bottom } = PADDING;
   const textSize = compact ? 'small' : 'body';
-  const besideLabel = compact ? 0 : READOUT_WIDTH[motor.type] * scale;
+  const markWidth = motor.reversed ? REVERSED_MARK : 0;
+  const besideLabel = compact ? markWidth : READOUT_WIDTH[motor.type] * scale;
+  const markAt = compact
+    ? { right, bottom: space.sm }
+    : { left: left + PORT_WIDTH * scale, top: space.sm };
 
   return (
     <>
@@ -53,8 +58,8 @@ export function TileFace({ motor, typeName, size }: Props) {
         <MotorReadout motor={motor} />
       </Caption>
       {motor.reversed && (
-        <View style={[styles.reversed, { left: left + PORT_WIDTH * scale }]}>
-          <Icon name="reversed" color="secondary" size={14} />
+        <View style={[styles.reversed, markAt]}>
+          <Icon name="reversed" color="secondary" size={REVERSED_MARK} />
         </View>
       )}
     </>
@@ -62,5 +67,5 @@ export function TileFace({ motor, typeName, size }: Props) {
 }
 
 const styles = StyleSheet.create({
-  reversed: { position: 'absolute', top: space.sm },
+  reversed: { position: 'absolute' },
 });

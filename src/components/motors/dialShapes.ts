@@ -2,26 +2,13 @@ import { partition } from 'es-toolkit';
 import { circle, type Shape } from '@/components/ui/drawing/shape';
 import { ANGLE, rangeOf, type Motor } from '@/lib/project/model';
 import { PORT_COLORS, type Colors } from '@/theme/colors';
-import { knobPoint, knobTrack, type KnobTrack } from './knobTrack';
+import { knobPoint, knobTrack } from './knobTrack';
 import { tileCorner, type TileGrid } from './tileGrid';
-
-const LARGEST_WHEEL = 40;
-
-/** A DC motor's wheel stands over the middle of its track. */
-export function wheelOver({ centre, knobRadius, top }: KnobTrack) {
-  const foot = centre.y - knobRadius - 4;
-  return {
-    x: centre.x,
-    y: (top + foot) / 2,
-    radius: Math.min(Math.floor((foot - top) / 2), LARGEST_WHEEL),
-  };
-}
 
 /** The parts of all the tiles' dials that stand still. A servo's arc is coloured between its limits. */
 export function dialShapes(motors: readonly Motor[], grid: TileGrid, colors: Colors): Shape[] {
   const track = knobTrack(grid);
-  const { centre, radius, knobRadius } = track;
-  const wheel = wheelOver(track);
+  const { centre, radius, knobRadius, wheel } = track;
   const tiles = motors.map((motor, index) => ({ motor, ...tileCorner(grid, index) }));
   const [servos, wheels] = partition(tiles, ({ motor }) => motor.type === 'servo');
 

@@ -6,6 +6,7 @@ import type { TileSize } from './tileGrid';
 const SPEED_STEP = 5;
 /** This near the pivot, a slip of the finger would be half a turn. */
 const PIVOT_REACH = 10;
+const LARGEST_WHEEL = 40;
 
 export interface Point {
   x: number;
@@ -17,8 +18,8 @@ export interface KnobTrack {
   centre: Point;
   radius: number;
   knobRadius: number;
-  /** Where the picture starts, under the tile's first line of text. */
-  top: number;
+  /** A DC motor's, over the middle of its line. */
+  wheel: Point & { radius: number };
 }
 
 export function knobTrack({ width, height, compact, panelScale }: TileSize): KnobTrack {
@@ -26,7 +27,11 @@ export function knobTrack({ width, height, compact, panelScale }: TileSize): Kno
   const top = (compact ? 14 : 24) * panelScale;
   const centre = { x: width / 2, y: height - knobRadius - (compact ? 20 : 24) * panelScale };
   const radius = Math.floor(Math.min(centre.x - 8, centre.y - top) - knobRadius);
-  return { centre, radius, knobRadius, top };
+  // Under the first line of text, where it cannot hide a minus sign.
+  const [head, foot] = [24 * panelScale, centre.y - knobRadius - 2];
+  const wheelRadius = Math.min(Math.floor((foot - head) / 2), LARGEST_WHEEL);
+  const wheel = { x: centre.x, y: (head + foot) / 2, radius: wheelRadius };
+  return { centre, radius, knobRadius, wheel };
 }
 
 /** 0° points left and 180° right, as on a slider. */
