@@ -122,7 +122,10 @@ test.describe('a small phone with twelve motors', () => {
 
   test('scrolls the lanes with their names, and counts what lies below', async ({ page }) => {
     await openStored(page, largeProject(20));
-    await expect(page.getByTestId('more-below')).toHaveText(['9 more', /\d more/]);
+    await expect(page.getByTestId('more-below')).toHaveText(['9 more', '4 more']);
+    const note = await page.getByTestId('more-below').last().boundingBox();
+    const eighthName = await page.getByTestId('lane-name').nth(7).boundingBox();
+    expect(eighthName.y + eighthName.height).toBeLessThanOrEqual(note.y);
     const from = await centreOf(cards(page).first());
     const touch = await finger(page);
     await touch.down(from);

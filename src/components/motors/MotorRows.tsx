@@ -7,11 +7,8 @@ import { clamp } from '@/lib/range';
 import { useEditorStore } from '@/store/editor';
 import { posedFrame } from '@/store/posing';
 import { useColors } from '@/theme/colors';
-import { radius, space } from '@/theme/metrics';
+import { radius, space, textSizes, useWindowShape } from '@/theme/metrics';
 import type { RowScroller } from './rowScroller';
-
-/** A row that comes into view stays clear of the note that more lies below. */
-const NOTE_HEIGHT = 24;
 
 interface Props {
   scroller: RowScroller;
@@ -21,21 +18,27 @@ interface Props {
   hasKnobs?: boolean;
   style: StyleProp<ViewStyle>;
   contentStyle: StyleProp<ViewStyle>;
+  /** Scrolls with the rows, and is told how many motors the note counts. */
+  cover?: (below: number) => ReactNode;
   children: ReactNode;
 }
 
 /** Scrolls tiles or lanes. It counts the motors below, and shows the one that an edit was about. */
-export function MotorRows({ scroller, rows, hasKnobs, style, contentStyle, children }: Props) {
+export function MotorRows(props: Props) {
+  const { scroller, rows, hasKnobs, style, contentStyle, cover, children } = props;
   const view = useRef({ y: 0, height: Infinity });
   const wantedId = useRef<string | null>(null);
   const [below, setBelow] = useState(0);
   const pitch = rows.height + rows.gap;
+  const noteHeight = textSizes.small.lineHeight * useWindowShape().panelScale;
 
   function measure(change: { y?: number; height?: number }) {
     const { y, height } = Object.assign(view.current, change);
-    const wholeRows = Math.floor((y + height + 1 - rows.top + rows.gap) / pitch);
     const { motors } = useEditorStore.getState().project;
-    setBelow(Math.max(0, motors.length - wholeRows * rows.columns));
+    const beyond = (foot: number) =>
+      motors.length - rows.columns * Math.floor((y + foot + 1 - rows.top + rows.gap) / pitch);
+    // The note also counts what it covers itself.
+    setBelow(beyond(height) > 0 ? beyond(height - noteHeight) : 0);
   }
 
   function showWanted() {
@@ -44,7 +47,7 @@ export function MotorRows({ scroller, rows, hasKnobs, style, contentStyle, child
     const { y, height } = view.current;
     if (index < 0) return measure({});
     const top = rows.top + Math.floor(index / rows.columns) * pitch;
-    scroller.scrollTo(clamp(y, top + rows.height + NOTE_HEIGHT - height, top));
+    scroller.scrollTo(clamp(y, top + rows.height + noteHeight - height, top));
     measure({});
   }
 
@@ -78,6 +81,7 @@ export function MotorRows({ scroller, rows, hasKnobs, style, contentStyle, child
         contentContainerStyle={contentStyle}
       >
         {children}
+        {below > 0 && cover?.(below)}
       </ScrollView>
       {below > 0 && <MoreBelow amount={below} />}
     </View>

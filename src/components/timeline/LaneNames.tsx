@@ -1,10 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import { MotorRows } from '@/components/motors/MotorRows';
 import type { RowScroller } from '@/components/motors/rowScroller';
 import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { circle } from '@/components/ui/drawing/shape';
 import { useEditorStore } from '@/store/editor';
-import { PORT_COLORS } from '@/theme/colors';
+import { PORT_COLORS, useColors } from '@/theme/colors';
 import { textSizes } from '@/theme/metrics';
 import type { StripSize } from './stripSize';
 
@@ -17,10 +18,17 @@ interface Props {
 }
 
 export function LaneNames({ size, scroller, top }: Props) {
+  const backgroundColor = useColors().card;
   const motors = useEditorStore((state) => state.project.motors);
   const { namesWidth, headerHeight, laneHeight, cardHeight, panelScale } = size;
   const middleOf = (lane: number) => headerHeight + (lane + 0.5) * laneHeight;
   const halfLine = (textSizes.small.lineHeight * panelScale) / 2;
+
+  /** Half a name would show above the note that more lies below. */
+  function hideNames(below: number) {
+    const from = headerHeight + (motors.length - below) * laneHeight;
+    return <View style={[StyleSheet.absoluteFill, { top: from, backgroundColor }]} />;
+  }
 
   return (
     <MotorRows
@@ -28,6 +36,7 @@ export function LaneNames({ size, scroller, top }: Props) {
       rows={{ top: headerHeight, height: laneHeight, gap: 0, columns: 1 }}
       style={{ width: namesWidth, marginTop: top }}
       contentStyle={{ height: cardHeight }}
+      cover={hideNames}
     >
       <Drawing
         width={2 * DOT}
