@@ -32,13 +32,14 @@ async function saveClampedDuration(page) {
   await closeSheetWith(page, 'Save');
 }
 
-// Each less the 44 points of an iPad's own bars.
-for (const [width, height] of [
-  [1180, 820],
-  [1024, 768],
+for (const [width, height, systemBars] of [
+  [1180, 820, 44],
+  [1024, 768, 44],
+  [1024, 600, 72],
+  [960, 600, 72],
 ]) {
   test(`eight servos fit ${width} x ${height} without scrolling`, async ({ page }) => {
-    await openEightServos(page, width, height - 44);
+    await openEightServos(page, width, height - systemBars);
     await expect(field(page, 'Duration')).toBeInViewport(WHOLLY);
     await expect(slider(page, 'S8')).toBeInViewport(WHOLLY);
   });

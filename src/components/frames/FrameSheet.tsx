@@ -13,7 +13,7 @@ import { Hint } from '@/components/ui/text/Hint';
 import { PanelText, Text } from '@/components/ui/text/Text';
 import { useQuickT } from '@/i18n/quickT';
 import { draftIndex } from '@/lib/editor/draftNumbers';
-import { NOTE_LENGTH } from '@/lib/project/model';
+import { NOTE_LENGTH, servosOf } from '@/lib/project/model';
 import { textProblem } from '@/lib/project/typedText';
 import {
   draftFrame,
@@ -31,6 +31,9 @@ import { FrameStepper } from './FrameStepper';
 import { MotorControl } from './MotorControl';
 import { TestFrameButton } from './TestFrameButton';
 
+/** A low tablet has room for four rows, so more servos stand two to a row where the width allows. */
+const PAIRED = { fromServos: 5, fromWidth: 900 };
+
 /** The route names the frame that it opens with. Stepping leaves the route alone. */
 export function FrameSheet() {
   const { frameId } = useLocalSearchParams<{ frameId: string }>();
@@ -43,11 +46,13 @@ export function FrameSheet() {
 
 function FrameForm() {
   const t = useQuickT();
-  const { tablet, uprightPhone } = useWindowShape();
+  const { tablet, uprightPhone, width, panelScale } = useWindowShape();
   const exit = useSheetExit(hasDraftChanges);
   const index = useEditorStore(draftIndex);
   const motors = useEditorStore((state) => state.project.motors);
   const [refused, setRefused] = useState(false);
+  const paired =
+    servosOf(motors).length >= PAIRED.fromServos && width / panelScale >= PAIRED.fromWidth;
 
   function save() {
     const saved = saveDraft();
@@ -66,7 +71,7 @@ function FrameForm() {
     <DraftSheet
       title={t('frame.title', { number: index + 1 })}
       heading={<FrameStepper index={index} onStep={step} />}
-      size="large"
+      size={paired ? 'wide' : 'large'}
       exit={exit}
       advice={<FrameAdvice index={index} refused={refused} />}
       tools={<TestFrameButton />}
@@ -82,9 +87,11 @@ function FrameForm() {
             <Button icon="home" label={t('frame.homePose')} onPress={setHomePose} />
             <Note />
           </Row>
-          {motors.map((motor) => (
-            <MotorControl key={motor.id} motor={motor} />
-          ))}
+          <View style={styles.motors}>
+            {motors.map((motor) => (
+              <MotorControl key={motor.id} motor={motor} paired={paired} />
+            ))}
+          </View>
         </PanelText>
         {!tablet && motors.length > 0 && <Hint text={t('frame.markHint')} />}
       </View>
@@ -109,6 +116,12 @@ function Note() {
 
 const styles = StyleSheet.create({
   rows: { gap: space.xs },
+  motors: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.xs,
+  },
   grow: { flexGrow: 1 },
   note: { flexGrow: 1, flexBasis: 120 },
 });

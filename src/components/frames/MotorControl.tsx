@@ -15,8 +15,14 @@ import { setNumber } from '@/store/typing';
 import { PORT_COLORS, useColors } from '@/theme/colors';
 import { space, useWindowShape } from '@/theme/metrics';
 
+interface Props {
+  motor: Motor;
+  /** Servos stand two to a row. A DC motor keeps a whole one, for its switch. */
+  paired: boolean;
+}
+
 /** One motor's row in the frame editor. It reads its own part of the draft, and redraws alone. */
-export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor }) {
+export const MotorControl = memo(function MotorControl({ motor, paired }: Props) {
   const t = useQuickT();
   const { uprightPhone } = useWindowShape();
   const hold = useEditorStore((state) => state.pending?.frame?.values[motor.id]?.hold ?? false);
@@ -31,8 +37,12 @@ export const MotorControl = memo(function MotorControl({ motor }: { motor: Motor
     />
   );
   return (
-    <View style={[styles.row, uprightPhone && styles.wrap]}>
-      <Text bold numberOfLines={2} style={uprightPhone ? styles.line : styles.name}>
+    <View style={[styles.row, uprightPhone && styles.wrap, paired && !holdToggle && styles.half]}>
+      <Text
+        bold
+        numberOfLines={2}
+        style={uprightPhone ? styles.line : [styles.name, paired && styles.shortName]}
+      >
         <Text size="small" color="secondary">{`${motor.port}  `}</Text>
         {motor.label}
       </Text>
@@ -62,8 +72,10 @@ function MotorSlider({ motor, hold, label }: { motor: Motor; hold: boolean; labe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  half: { width: '49%' },
   wrap: { flexWrap: 'wrap' },
   line: { width: '100%' },
   name: { width: '19%' },
+  shortName: { width: 116 },
 });

@@ -40,6 +40,7 @@ export function KeyboardScroll({ style, children }: ViewProps) {
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
+      persistentScrollbar
       onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height)}
     >

@@ -11,7 +11,7 @@ import { AboveKeyboard, KeyboardScroll } from '../keys/keyboardRoom';
 import { Row } from '../layout/Row';
 import { PanelText, Text } from '../text/Text';
 
-const WIDTHS = { small: 440, medium: 680, large: 860 };
+const WIDTHS = { small: 440, medium: 680, large: 860, wide: 1120 };
 const ADVICE_LINES = 3;
 
 export interface SheetProps {
@@ -37,7 +37,7 @@ export function Sheet(props: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const card = useRef<View>(null);
   const fills = !tablet && size !== 'small';
-  const roomy = size === 'large' && width >= WIDTHS.large * panelScale;
+  const roomy = WIDTHS[size] >= WIDTHS.large && width >= WIDTHS.large * panelScale;
   const adviceBeside = Boolean(advice) && (sidewaysPhone || roomy);
   const minHeight = ADVICE_LINES * textSizes.small.lineHeight * panelScale + space.xs;
 
