@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { openProject } from '@/store/editor';
 
 interface Screens {
+  isFocused(): boolean;
   navigate(screen: 'project/[projectId]', params: { projectId: string }): void;
 }
 
@@ -10,6 +11,8 @@ export function useShowEditor() {
   // Given an address, the router would work out all of the app's routes again to read it.
   const screens = useNavigation<Screens>();
   return (projectId: string) => {
+    // Another finger may have left the list a moment ago.
+    if (!screens.isFocused()) return;
     openProject(projectId);
     screens.navigate('project/[projectId]', { projectId });
   };

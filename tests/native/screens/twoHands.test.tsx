@@ -1,6 +1,6 @@
 // Touches that overlap, or that reach a busy app together.
 import { happen, launch } from './device';
-import { fireEvent } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { en } from '@/i18n/strings';
 import { oneServo } from '../../support/projects';
 import { holdKnob } from './knobs';
@@ -55,4 +55,20 @@ test('two taps on Close leave the sheet, and not the project', async () => {
   await openFrame(1);
   await pressTwiceAtOnce(en.common.close);
   expect(labelsOf('frame-card')).toHaveLength(1);
+});
+
+test.each([
+  ['one card', [0, 0]],
+  ['two cards', [0, 1]],
+])('two taps on %s open one editor, with the first project', async (_, places) => {
+  const named = (name, angle) => ({ ...oneServo([1000, angle]), id: name, name });
+  await launch({ projects: [named('Arm', 30), named('Crane', 150)] });
+  const names = labelsOf('project-card').map((label) => label.split(',')[0]);
+  const cards = screen.getAllByTestId('project-card');
+  await happen(() => places.forEach((place) => fireEvent.press(cards[place])));
+  const angle = names[0] === 'Arm' ? 30 : 150;
+  expect(labelsOf('frame-card')).toEqual([`Frame 1, 1.00 s, S1 ${angle}°`]);
+
+  await press(en.common.back);
+  expect(labelsOf('project-card')).toHaveLength(2);
 });
