@@ -40,7 +40,7 @@ export interface Editor {
   preview(pending: Pending): void;
   /** Makes the pending edit one undo step. A refused one stays pending, and gives false. */
   commit(): boolean;
-  /** Commits a knob's edit. A command or Undo does so first, since it may come from another hand. */
+  /** Commits a knob's edit. A command, Undo or closing does so first: it may come from another hand. */
   commitKnob(): void;
   cancel(): void;
 }
@@ -106,7 +106,10 @@ export function createEditor({ newId, onChange }: EditorOptions): Editor {
       const history = histories.get(project.id) ?? EMPTY_HISTORY;
       set({ ...CLOSED, projectId: project.id, project, timeline: timelineOf(project), history });
     },
-    close: () => set(CLOSED),
+    close() {
+      commitKnob();
+      set(CLOSED);
+    },
     run(command) {
       commitKnob();
       return run(command);

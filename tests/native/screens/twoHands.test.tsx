@@ -36,6 +36,14 @@ test('a frame that is opened while a knob is held has the knob’s angle', async
   expect(fieldText(angleOf('S1'))).toBe('180');
 });
 
+test('Back under the other hand keeps the pose that a knob is holding', async () => {
+  await openProject(oneServo([1000, 90]));
+  await holdKnob('S1', FAR_RIGHT);
+  await press(en.common.back);
+  await press('project-card');
+  expect(labelsOf('frame-card')).toEqual(['Frame 1, 1.00 s, S1 180°']);
+});
+
 test('two taps on Duplicate in a frame’s menu make one copy', async () => {
   await openProject(oneServo([1000, 90]));
   await openFrameMenu(1);
