@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { useFocusEffect } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/routing/SheetHost';
 import { EmptyState } from '@/components/ui/text/EmptyState';
 import type { StoredProject } from '@/lib/storage/projectFolder';
+import { leaveProject } from '@/store/editor';
 import { useProjectsStore } from '@/store/projects';
 import { useSharingStore } from '@/store/sharing';
 import { space, useWindowShape } from '@/theme/metrics';
@@ -26,6 +28,9 @@ export function ProjectListScreen() {
   const cards = [...projects, ...unopened];
   const noProjects = cards.length === 0 && !unlisted;
   const columns = Math.max(1, Math.floor(width / (CARD_MIN_WIDTH * panelScale)));
+
+  // Two fingers can open the list over an editor, whose copy of a project would then go stale.
+  useFocusEffect(leaveProject);
 
   // New cards and messages arrive at the top, which may be scrolled away.
   const newestId = projects[0]?.id;

@@ -4,6 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { en } from '@/i18n/strings';
 import { oneServo } from '../../support/projects';
 import { holdKnob } from './knobs';
+import { namesAfterRestart } from './projectList';
 import {
   angleOf,
   control,
@@ -13,6 +14,7 @@ import {
   openFrameMenu,
   openProject,
   press,
+  type,
 } from './student';
 
 const FAR_RIGHT = [300, 300];
@@ -79,4 +81,14 @@ test.each([
 
   await press(en.common.back);
   expect(labelsOf('project-card')).toHaveLength(2);
+});
+
+test('a card and its menu, tapped together, do not let the editor undo a rename', async () => {
+  await launch({ projects: [oneServo([1000, 90])] });
+  const targets = ['project-card', 'project-menu'].map((name) => control(name));
+  await happen(() => targets.forEach((target) => fireEvent.press(target)));
+  await press(en.projects.rename);
+  type(en.projects.name, 'Crane');
+  await press(en.common.save, 'add-frame');
+  expect(await namesAfterRestart()).toEqual(['Crane']);
 });
