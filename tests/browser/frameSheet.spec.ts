@@ -45,6 +45,25 @@ for (const [width, height, systemBars] of [
   });
 }
 
+test('a low tablet pairs the servos, whatever DC motors were added between them', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 528 });
+  await openStored(page, project(servos.toSpliced(1, 0, motor('M1')), [[1000]]));
+  await cards(page).press('Enter');
+  await expect(slider(page, 'S8')).toBeInViewport(WHOLLY);
+});
+
+test('a tablet with room keeps its long sliders, also once a keyboard lowers it', async ({
+  page,
+}) => {
+  await openEightServos(page, 1024, 768);
+  await field(page, 'S1 angle').tap();
+  await page.setViewportSize({ width: 1024, height: 520 });
+  await expect(slider(page, 'S8')).not.toBeInViewport();
+  expect((await slider(page, 'S1').boundingBox()).width).toBeGreaterThan(2 * 180);
+});
+
 test('"too fast" moves nothing in mid-slide, though a field far above has the focus', async ({
   page,
 }) => {

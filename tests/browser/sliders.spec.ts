@@ -32,7 +32,6 @@ test('a tap on the track sets the angle, and takes the thumb and the focus there
 });
 
 test('a swipe up from a slider scrolls, and leaves its angle', async ({ page }) => {
-  await page.setViewportSize({ width: 1024, height: 600 });
   await openSliders(page, largeProject(2));
   const before = await angle(page, 'S4').inputValue();
   const from = await pointAt(page, 5, 'S4');

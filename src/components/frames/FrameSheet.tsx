@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,9 +31,7 @@ import { FrameAdvice } from './FrameAdvice';
 import { FrameStepper } from './FrameStepper';
 import { MotorControl } from './MotorControl';
 import { TestFrameButton } from './TestFrameButton';
-
-/** A low tablet has room for four rows, so more servos stand two to a row where the width allows. */
-const PAIRED = { fromServos: 5, fromWidth: 900 };
+import { usePairedServos } from './usePairedServos';
 
 /** The route names the frame that it opens with. Stepping leaves the route alone. */
 export function FrameSheet() {
@@ -46,13 +45,13 @@ export function FrameSheet() {
 
 function FrameForm() {
   const t = useQuickT();
-  const { tablet, uprightPhone, width, panelScale } = useWindowShape();
+  const { tablet, uprightPhone } = useWindowShape();
   const exit = useSheetExit(hasDraftChanges);
   const index = useEditorStore(draftIndex);
   const motors = useEditorStore((state) => state.project.motors);
   const [refused, setRefused] = useState(false);
-  const paired =
-    servosOf(motors).length >= PAIRED.fromServos && width / panelScale >= PAIRED.fromWidth;
+  const paired = usePairedServos(motors);
+  const inOrder = paired ? union(servosOf(motors), motors) : motors;
 
   function save() {
     const saved = saveDraft();
@@ -88,7 +87,7 @@ function FrameForm() {
             <Note />
           </Row>
           <View style={styles.motors}>
-            {motors.map((motor) => (
+            {inOrder.map((motor) => (
               <MotorControl key={motor.id} motor={motor} paired={paired} />
             ))}
           </View>

@@ -27,6 +27,7 @@ export const MotorControl = memo(function MotorControl({ motor, paired }: Props)
   const { uprightPhone } = useWindowShape();
   const hold = useEditorStore((state) => state.pending?.frame?.values[motor.id]?.hold ?? false);
   const label = fieldLabel(t, motor);
+  const half = paired && motor.type === 'servo';
 
   const holdToggle = motor.type === 'dc' && (
     <Toggle
@@ -37,7 +38,7 @@ export const MotorControl = memo(function MotorControl({ motor, paired }: Props)
     />
   );
   return (
-    <View style={[styles.row, uprightPhone && styles.wrap, paired && !holdToggle && styles.half]}>
+    <View style={[styles.row, uprightPhone && styles.wrap, half && styles.half]}>
       <Text
         bold
         numberOfLines={2}

@@ -37,7 +37,7 @@ export function Sheet(props: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const card = useRef<View>(null);
   const fills = !tablet && size !== 'small';
-  const roomy = WIDTHS[size] >= WIDTHS.large && width >= WIDTHS.large * panelScale;
+  const roomy = (size === 'large' || size === 'wide') && width >= WIDTHS.large * panelScale;
   const adviceBeside = Boolean(advice) && (sidewaysPhone || roomy);
   const minHeight = ADVICE_LINES * textSizes.small.lineHeight * panelScale + space.xs;
 
