@@ -123,6 +123,10 @@ test.describe('a small phone with twelve motors', () => {
   test('scrolls the lanes with their names, and counts what lies below', async ({ page }) => {
     await openStored(page, largeProject(20));
     await expect(page.getByTestId('more-below')).toHaveText(['9 more', '4 more']);
+    const overTiles = await page.getByTestId('more-below').first().boundingBox();
+    const covered = await page.getByTestId('motor-tile').nth(4).getByText('90°').boundingBox();
+    expect(overTiles.x).toBeLessThanOrEqual(covered.x);
+    expect(overTiles.x + overTiles.width).toBeGreaterThanOrEqual(covered.x + covered.width);
     const note = await page.getByTestId('more-below').last().boundingBox();
     const eighthName = await page.getByTestId('lane-name').nth(7).boundingBox();
     expect(eighthName.y + eighthName.height).toBeLessThanOrEqual(note.y);

@@ -83,16 +83,19 @@ export function MotorRows(props: Props) {
         {children}
         {below > 0 && cover?.(below)}
       </ScrollView>
-      {below > 0 && <MoreBelow amount={below} />}
+      {below > 0 && <MoreBelow amount={below} columns={rows.columns} />}
     </View>
   );
 }
 
-function MoreBelow({ amount }: { amount: number }) {
+/** Spans the middle column, since a number that it covered in part would read as another. */
+function MoreBelow({ amount, columns }: { amount: number; columns: number }) {
   const t = useQuickT();
   const colors = useColors();
+  const share = 100 / columns;
+  const place = { left: `${Math.floor(columns / 2) * share}%`, width: `${share}%` } as const;
   return (
-    <View testID="more-below" style={[styles.more, { backgroundColor: colors.metal }]}>
+    <View testID="more-below" style={[styles.more, place, { backgroundColor: colors.metal }]}>
       <Icon name="down" color="card" size={14} />
       <Text size="small" bold color="card" numberOfLines={1}>
         {t('editor.moreBelow', { amount })}
@@ -105,9 +108,9 @@ const styles = StyleSheet.create({
   more: {
     position: 'absolute',
     bottom: 0,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     paddingLeft: 2,
     paddingRight: space.xs,
     borderRadius: radius.round,
