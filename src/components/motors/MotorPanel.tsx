@@ -23,8 +23,8 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
   const { width, height, columns, viewHeight } = grid;
   const full = motors.length >= MAX_MOTORS;
   const tilesWidth = columns * (width + TILE_GAP) - TILE_GAP;
-  const tilesHeight = Math.ceil(motors.length / columns) * (height + TILE_GAP);
-  const someHidden = tilesHeight - TILE_GAP > viewHeight;
+  const tilesHeight = Math.ceil(motors.length / columns) * (height + TILE_GAP) - TILE_GAP;
+  const someHidden = tilesHeight > viewHeight;
 
   return (
     <View>
@@ -39,11 +39,15 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
         {motors.map((motor, index) => (
           <MotorTile key={motor.id} motor={motor} index={index} size={grid} />
         ))}
-        <Drawing
-          width={tilesWidth}
-          height={tilesHeight}
-          shapes={dialShapes(motors, grid, colors)}
-        />
+        {motors.length > 0 && (
+          <View style={[StyleSheet.absoluteFill, styles.dials]}>
+            <Drawing
+              width={tilesWidth}
+              height={tilesHeight}
+              shapes={dialShapes(motors, grid, colors)}
+            />
+          </View>
+        )}
         <AddSlot
           testID="add-motor"
           label={t('motor.add')}
@@ -64,5 +68,6 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  dials: { pointerEvents: 'none' },
   reason: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,8 @@ const SPEED_STEP = 5;
 /** This near the pivot, a slip of the finger would be half a turn. */
 const PIVOT_REACH = 10;
 const LARGEST_WHEEL = 40;
+/** A line of text at a tile's top or foot. A compact tile's arc reaches up between its words. */
+const TEXT_ROOM = 24;
 
 export interface Point {
   x: number;
@@ -24,11 +26,11 @@ export interface KnobTrack {
 
 export function knobTrack({ width, height, compact, panelScale }: TileSize): KnobTrack {
   const knobRadius = compact ? 11 : 13;
-  const top = (compact ? 14 : 24) * panelScale;
-  const centre = { x: width / 2, y: height - knobRadius - (compact ? 20 : 24) * panelScale };
+  const top = (compact ? 14 : TEXT_ROOM) * panelScale;
+  const centre = { x: width / 2, y: height - knobRadius - (compact ? 20 : TEXT_ROOM) * panelScale };
   const radius = Math.floor(Math.min(centre.x - 8, centre.y - top) - knobRadius);
   // Under the first line of text, where it cannot hide a minus sign.
-  const [head, foot] = [24 * panelScale, centre.y - knobRadius - 2];
+  const [head, foot] = [TEXT_ROOM * panelScale, centre.y - knobRadius - 2];
   const wheelRadius = Math.min(Math.floor((foot - head) / 2), LARGEST_WHEEL);
   const wheel = { x: centre.x, y: (head + foot) / 2, radius: wheelRadius };
   return { centre, radius, knobRadius, wheel };

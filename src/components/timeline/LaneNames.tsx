@@ -25,7 +25,7 @@ export function LaneNames({ size, scroller, top }: Props) {
   const halfLine = (textSizes.small.lineHeight * panelScale) / 2;
 
   /** Half a name would show above the note that more lies below. */
-  function hideNames(below: number) {
+  function coverOverLast(below: number) {
     const from = headerHeight + (motors.length - below) * laneHeight;
     return <View style={[StyleSheet.absoluteFill, { top: from, backgroundColor }]} />;
   }
@@ -36,7 +36,7 @@ export function LaneNames({ size, scroller, top }: Props) {
       rows={{ top: headerHeight, height: laneHeight, gap: 0, columns: 1 }}
       style={{ width: namesWidth, marginTop: top }}
       contentStyle={{ height: cardHeight }}
-      cover={hideNames}
+      cover={coverOverLast}
     >
       <Drawing
         width={2 * DOT}
