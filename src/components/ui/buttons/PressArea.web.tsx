@@ -11,20 +11,28 @@ const presses = new WeakMap<Element, { byMouse: boolean; downAtMs: number; upAtM
 
 /** The browser's own button, since the editor has fifty and a Pressable is slow to set up. */
 export function PressArea(props: PressAreaProps) {
-  const { testID, longestTapMs, onPress, onPressIn, onPressOut, style, ...button } = props;
+  const { testID, longestTapMs, onPress, onPressIn, onPressOut, style, pressedStyle, ...button } =
+    props;
 
   function land({ currentTarget, button, pointerType, timeStamp }: PointerEvent) {
     if (button !== 0 || props.disabled) return;
     presses.set(currentTarget, { byMouse: pointerType === 'mouse', downAtMs: timeStamp });
+    currentTarget.classList.add(cssClass(pressedStyle));
     onPressIn();
   }
   function lift({ currentTarget, timeStamp }: PointerEvent) {
     const press = presses.get(currentTarget);
     if (!press || press.upAtMs) return;
     press.upAtMs = timeStamp;
+    // The look waits for the click, or the browser would draw a frame before sending that.
+    setTimeout(endPressedLook, OWN_CLICK_MS, currentTarget);
     onPressOut();
   }
+  function endPressedLook(element: Element) {
+    if (presses.get(element)?.upAtMs) element.classList.remove(cssClass(pressedStyle));
+  }
   function click(event: MouseEvent) {
+    endPressedLook(event.currentTarget);
     const { downAtMs = 0, upAtMs = 0 } = presses.get(event.currentTarget) ?? {};
     const heldMs = event.timeStamp - upAtMs < OWN_CLICK_MS ? upAtMs - downAtMs : 0;
     if (heldMs < (longestTapMs ?? Infinity)) onPress(event);

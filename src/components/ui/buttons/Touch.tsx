@@ -1,5 +1,5 @@
-import { useId, useState } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY } from '@/theme/metrics';
 import { fingerDown, fingerUp } from './finger';
@@ -12,17 +12,14 @@ export interface TouchProps extends Partial<PressAreaProps> {
   label: string;
   /** A double tap counts as one, since the first may have changed what the control does. */
   singleTap?: boolean;
-  /** For a control with nothing of its own to shrink. */
-  pressedStyle?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** The base of everything that can be tapped: it has a spoken label and shows that it is pressed. */
 export function Touch(props: TouchProps) {
-  const { label, role = 'button', singleTap, style, pressedStyle, ...area } = props;
+  const { label, role = 'button', singleTap, style, ...area } = props;
   const { disabled, onPress, onPressIn, onPressOut } = props;
   const id = useId();
-  const [pressed, setPressed] = useState(false);
   const usualPressed = useReducedMotion() ? styles.faded : styles.shrunk;
 
   function press(tap?: Tap) {
@@ -34,19 +31,18 @@ export function Touch(props: TouchProps) {
     <PressArea
       role={role}
       aria-label={label}
+      pressedStyle={usualPressed}
       {...area}
       onPress={press}
       onPressIn={() => {
         fingerDown();
-        setPressed(true);
         onPressIn?.();
       }}
       onPressOut={() => {
         fingerUp(id);
-        setPressed(false);
         onPressOut?.();
       }}
-      style={[style, pressed && (pressedStyle ?? usualPressed), disabled && styles.disabled]}
+      style={[style, disabled && styles.disabled]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
 import type { Tap } from './strayTap';
 
 export interface PressAreaProps extends Pick<
@@ -6,6 +6,7 @@ export interface PressAreaProps extends Pick<
   'testID' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'style' | 'children'
 > {
   disabled?: boolean;
+  pressedStyle: ViewStyle;
   /** A finger that stays down longer than this does not press. */
   longestTapMs?: number;
   onPressIn: () => void;
