@@ -1,6 +1,7 @@
 import { startTransition, useLayoutEffect, useState } from 'react';
 import type { FrameRange } from '@/lib/project/model';
 import { clamp } from '@/lib/range';
+import { playhead } from '@/store/playhead';
 import type { StripProps } from './strip';
 import { spanAt } from './stripLayout';
 
@@ -14,10 +15,14 @@ const OVERSCAN = {
   kept: 800,
 };
 
+const AT_START = { from: 0, to: OVERSCAN.still };
+
 /** The cards worth drawing: those in view and their neighbours. Null until it is known which. */
 export function useNearCards({ layout, size, scroller }: StripProps): FrameRange | null {
-  // The offsets between which the view is full.
-  const [drawn, setDrawn] = useState<{ from: number; to: number } | null>(null);
+  // The offsets between which the view is full. A project opens at its start, so needs one render.
+  const [drawn, setDrawn] = useState(() =>
+    playhead.live.getState().elapsedMs === 0 ? AT_START : null,
+  );
 
   useLayoutEffect(() => {
     let [from, to] = [0, 0];
@@ -26,7 +31,7 @@ export function useNearCards({ layout, size, scroller }: StripProps): FrameRange
       if (jumped) {
         from = offset - still;
         to = offset + still;
-        setDrawn({ from, to });
+        setDrawn(offset === 0 ? AT_START : { from, to });
       } else if (offset - from < least || to - offset < least) {
         from = clamp(from, offset - kept, offset - ahead);
         to = clamp(to, offset + ahead, offset + kept);
