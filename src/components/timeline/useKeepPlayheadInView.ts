@@ -10,10 +10,12 @@ export function useKeepPlayheadInView({ layout, size, scroller }: StripProps) {
   const shown = useRef<{ layout: StripLayout; reason: unknown } | null>(null);
 
   useLivePlayhead('dials', ({ timeline }, at) => {
-    // An edit is heard of before the strip is laid out for it. A scrubbing finger is in view anyway.
-    if (timeline !== layout.timeline || at.movedBy === 'scrub') return;
-    const part = partAround(layout, at.elapsedMs, 0.6 * size.viewWidth);
+    // An edit is heard of before the strip is laid out for it.
+    if (timeline !== layout.timeline) return;
     const before = shown.current;
+    // Where a finger scrubbed is in view, until Fit or the window lays the strip out again.
+    if (at.movedBy === 'scrub' && before?.layout === layout) return;
+    const part = partAround(layout, at.elapsedMs, 0.6 * size.viewWidth);
     const reason = at.movedBy === 'play' ? part.left : at;
     if (before?.layout === layout && before.reason === reason) return;
     shown.current = { layout, reason };

@@ -80,6 +80,16 @@ test('of 200 frames only those near the screen are drawn, wherever the strip is'
   expect(middleOfCard(drawnFrames().length)).toBeGreaterThan(11_180);
 });
 
+test('leaving Fit goes to where the playhead was dragged, and renders only the cards there', async () => {
+  await openProject(largeProject(200));
+  await press('fit');
+  await dragAlong('scrub', [700]);
+  mockCardRendered.mockClear();
+  await press('fit');
+  expect(drawnFrames()[0]).toBeGreaterThan(50);
+  expect(mockCardRendered.mock.calls.flat()).toEqual(drawnFrames());
+});
+
 test('playing moves the playhead, the dials and the highlight, and renders no card', async () => {
   await openProject(largeProject(200));
   await press('practice-robot');
