@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotorPanel } from '@/components/motors/MotorPanel';
 import { Timeline } from '@/components/timeline/Timeline';
+import { Box } from '@/components/ui/layout/Box';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Row';
 import { PanelText } from '@/components/ui/text/Text';
@@ -52,23 +53,21 @@ export function Editor() {
           { minHeight: size.leastHeight + paddingBottom, paddingBottom, paddingHorizontal: gutter },
         ]}
       >
-        <View style={{ width: size.motorsWidth }}>
+        <Box style={{ width: size.motorsWidth }}>
           <MotorPanel grid={size.tiles} />
           {tablet ? (
             <Row style={styles.between}>
               <HintLine size={size} />
-              <View>
+              <Box>
                 <FollowSwitch />
-              </View>
+              </Box>
             </Row>
           ) : (
             <>
               <Row style={styles.phoneTools}>
-                <View
-                  style={[styles.phoneSwitch, { maxWidth: TWO_LINE_SWITCH * shape.panelScale }]}
-                >
+                <Box style={[styles.phoneSwitch, { maxWidth: TWO_LINE_SWITCH * shape.panelScale }]}>
                   <FollowSwitch />
-                </View>
+                </Box>
                 {uprightPhone && <UndoButtons />}
                 <SelectButton iconOnly />
                 <FitButton iconOnly />
@@ -76,7 +75,7 @@ export function Editor() {
               <HintLine size={size} />
             </>
           )}
-        </View>
+        </Box>
         <Card style={[styles.timeline, { padding: size.timelinePadding }]}>
           <Toolbar wide={size.wide} />
           <Timeline size={size.strip} />

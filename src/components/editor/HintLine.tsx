@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
+import { Box } from '@/components/ui/layout/Box';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/components/ui/text/useAnnouncement';
@@ -51,7 +52,7 @@ function HintWords() {
   const { text, asks, refused, aboutPlay } = useHint();
   const size = tablet ? 'body' : 'small';
   return (
-    <View testID="hint" aria-live="polite" style={tablet ? styles.shrink : styles.grow}>
+    <Box testID="hint" aria-live="polite" style={tablet ? styles.shrink : styles.grow}>
       {text && (
         <Text
           size={size}
@@ -69,7 +70,7 @@ function HintWords() {
           {aboutPlay}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { StopButton } from '@/components/connection/StopButton';
 import { RangeToolbar } from '@/components/ranges/RangeToolbar';
 import { Button } from '@/components/ui/buttons/Button';
+import { Box } from '@/components/ui/layout/Box';
 import { Row } from '@/components/ui/layout/Row';
 import { Text } from '@/components/ui/text/Text';
 import { formatSeconds } from '@/i18n/format';
@@ -24,9 +25,9 @@ export function Toolbar({ wide }: { wide: boolean }) {
   return (
     <Row style={[styles.toolbar, !wide && styles.tight]}>
       {selecting ? (
-        <View style={styles.grow}>
+        <Box style={styles.grow}>
           <RangeToolbar />
-        </View>
+        </Box>
       ) : (
         <>
           <PlayButtons wide={wide} />
@@ -90,14 +91,14 @@ function TimeReadout({ wide }: { wide: boolean }) {
     numberOfLines: 1,
   } as const;
   return (
-    <View style={[styles.grow, wide ? styles.oneLine : styles.twoLines]}>
+    <Box style={[styles.grow, wide ? styles.oneLine : styles.twoLines]}>
       <Text testID="elapsed" {...look} bold color="primaryText">
         <ElapsedSeconds />
       </Text>
       <Text testID="total" {...look}>
         {wide ? `/ ${total}` : total}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openMotorSheet } from '@/components/routing/editorSheets';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
 import { Drawing } from '@/components/ui/drawing/Drawing';
+import { Box } from '@/components/ui/layout/Box';
 import { Hint } from '@/components/ui/text/Hint';
 import { useQuickT } from '@/i18n/quickT';
 import { MAX_MOTORS } from '@/lib/project/model';
@@ -27,7 +28,7 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
   const someHidden = tilesHeight > viewHeight;
 
   return (
-    <View>
+    <Box>
       <MotorRows
         scroller={scroller}
         rows={{ top: 0, height, gap: TILE_GAP, columns }}
@@ -40,13 +41,13 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
           <MotorTile key={motor.id} motor={motor} index={index} size={grid} />
         ))}
         {motors.length > 0 && (
-          <View style={[StyleSheet.absoluteFill, styles.dials]}>
+          <Box style={[StyleSheet.absoluteFill, styles.dials]}>
             <Drawing
               width={tilesWidth}
               height={tilesHeight}
               shapes={dialShapes(motors, grid, colors)}
             />
-          </View>
+          </Box>
         )}
         <AddSlot
           testID="add-motor"
@@ -56,13 +57,13 @@ export function MotorPanel({ grid }: { grid: TileGrid }) {
           style={{ width, height }}
         />
         {full && (
-          <View style={[styles.reason, { flexBasis: width }]}>
+          <Box style={[styles.reason, { flexBasis: width }]}>
             <Hint text={t('motor.full', { max: MAX_MOTORS })} />
-          </View>
+          </Box>
         )}
       </MotorRows>
       {someHidden && <AllValues motors={motors} columns={columns} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '@/components/ui/layout/Box';
 import { Icon } from '@/components/ui/text/Icon';
 import { Text } from '@/components/ui/text/Text';
 import { useQuickT } from '@/i18n/quickT';
@@ -64,7 +65,7 @@ export function MotorRows(props: Props) {
   );
 
   return (
-    <View style={style}>
+    <Box style={style}>
       <ScrollView
         ref={(scrollView) => scroller.attach('motors', scrollView)}
         nestedScrollEnabled
@@ -84,7 +85,7 @@ export function MotorRows(props: Props) {
         {below > 0 && cover?.(below)}
       </ScrollView>
       {below > 0 && <MoreBelow amount={below} columns={rows.columns} />}
-    </View>
+    </Box>
   );
 }
 
@@ -95,12 +96,12 @@ function MoreBelow({ amount, columns }: { amount: number; columns: number }) {
   const share = 100 / columns;
   const place = { left: `${Math.floor(columns / 2) * share}%`, width: `${share}%` } as const;
   return (
-    <View testID="more-below" style={[styles.more, place, { backgroundColor: colors.metal }]}>
+    <Box testID="more-below" style={[styles.more, place, { backgroundColor: colors.metal }]}>
       <Icon name="down" color="card" size={14} />
       <Text size="small" bold color="card" numberOfLines={1}>
         {t('editor.moreBelow', { amount })}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Caption } from '@/components/ui/drawing/Caption';
+import { Box } from '@/components/ui/layout/Box';
 import { Icon } from '@/components/ui/text/Icon';
 import type { Motor } from '@/lib/project/model';
 import { space } from '@/theme/metrics';
@@ -58,9 +59,9 @@ export function TileFace({ motor, typeName, size }: Props) {
         <MotorReadout motor={motor} />
       </Caption>
       {motor.reversed && (
-        <View style={[styles.reversed, markAt]}>
+        <Box style={[styles.reversed, markAt]}>
           <Icon name="reversed" color="secondary" size={REVERSED_MARK} />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,10 +1,11 @@
 import { isEqual, memoize, sumBy } from 'es-toolkit';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { valueText } from '@/components/motors/valueText';
 import { Caption } from '@/components/ui/drawing/Caption';
 import { Drawing } from '@/components/ui/drawing/Drawing';
 import { boxFromHere } from '@/components/ui/drawing/shape';
+import { Box } from '@/components/ui/layout/Box';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import type { CardFacts } from './cardFacts';
@@ -36,7 +37,7 @@ export const CardLanes = memo(function CardLanes({ cards, size, menus, lifted }:
   const dots = placed.map((card) => `M${card.left + card.width - 11} 9v0.1m0 5v0.1m0 5v0.1`);
 
   return (
-    <View aria-hidden style={[styles.lanes, { left, width }, lifted && styles.lifted]}>
+    <Box aria-hidden style={[styles.lanes, { left, width }, lifted && styles.lifted]}>
       <Drawing
         clipped
         width={width}
@@ -62,7 +63,7 @@ export const CardLanes = memo(function CardLanes({ cards, size, menus, lifted }:
             .join('\n')}
         </Caption>
       ))}
-    </View>
+    </Box>
   );
 }, isEqual);
 

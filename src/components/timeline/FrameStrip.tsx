@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { RowScroller } from '@/components/motors/rowScroller';
+import { Box } from '@/components/ui/layout/Box';
 import { useEditorStore } from '@/store/editor';
 import { useFit } from '@/store/fit';
 import { FrameCards } from './FrameCards';
@@ -49,7 +50,7 @@ export function FrameStrip({ size, lanes }: Props) {
       onScroll={({ nativeEvent }) => scroller.scrolled(nativeEvent.contentOffset.x)}
       onContentSizeChange={scroller.contentResized}
     >
-      <View style={{ width: layout.width + 2 * STRIP_MARGIN }}>
+      <Box style={{ width: layout.width + 2 * STRIP_MARGIN }}>
         <Ruler {...strip} />
         <ScrollView
           ref={(view) => lanes.attach('lanes', view)}
@@ -65,7 +66,7 @@ export function FrameStrip({ size, lanes }: Props) {
         </ScrollView>
         {hasGroups && (fit ? <FitBrackets {...strip} /> : <NearBrackets {...strip} />)}
         <PlayheadMarker layout={layout} />
-      </View>
+      </Box>
     </ScrollView>
   );
 }

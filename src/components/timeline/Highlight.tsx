@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/layout/Box';
 import { useColors } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { useAtPlayhead } from '@/hooks/useAtPlayhead';
@@ -15,7 +16,7 @@ export function Highlight({ layout }: { layout: StripLayout }) {
   const bounds = active === null ? range && boundsOfRange(layout, range) : boundsOf(layout, active);
   if (!bounds) return null;
   return (
-    <View
+    <Box
       testID={active === null ? 'selected-range' : 'active-frame'}
       style={[
         styles.highlight,

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { MovingHandle } from '@/components/ui/drawing/moving';
 import { MovingView } from '@/components/ui/drawing/MovingView';
+import { Box } from '@/components/ui/layout/Box';
 import { useLivePlayhead } from '@/hooks/useAtPlayhead';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -15,8 +16,8 @@ export function PlayheadMarker({ layout }: { layout: StripLayout }) {
 
   return (
     <MovingView ref={marker} testID="playhead" motion="slide" gliding style={styles.marker}>
-      <View style={[styles.handle, { backgroundColor: colors.primaryText }]} />
-      <View style={[styles.line, { backgroundColor: colors.primaryText }]} />
+      <Box style={[styles.handle, { backgroundColor: colors.primaryText }]} />
+      <Box style={[styles.line, { backgroundColor: colors.primaryText }]} />
     </MovingView>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createRowScroller } from '@/components/motors/rowScroller';
 import { AddSlot } from '@/components/ui/buttons/AddSlot';
+import { Box } from '@/components/ui/layout/Box';
 import { useQuickT } from '@/i18n/quickT';
 import { MAX_FRAMES } from '@/lib/project/model';
 import { useEditorStore } from '@/store/editor';
@@ -22,7 +23,7 @@ export function Timeline({ size }: { size: StripSize }) {
   const top = useEditorStore(({ project }) => bandHeight(project.groups.length > 0));
 
   return (
-    <View style={styles.timeline}>
+    <Box style={styles.timeline}>
       <LaneNames size={size} scroller={lanes} top={top} />
       {!empty && <FrameStrip size={size} lanes={lanes} />}
       {!fit && (
@@ -35,7 +36,7 @@ export function Timeline({ size }: { size: StripSize }) {
           style={[styles.add, empty && styles.addFirst, { marginTop: top }]}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

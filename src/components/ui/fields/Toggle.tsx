@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
 import { Touch } from '../buttons/Touch';
+import { Box } from '../layout/Box';
 import { Text } from '../text/Text';
 
 interface Props {
@@ -25,15 +26,15 @@ export function Toggle({ text, label = text, value, disabled, onChange }: Props)
       onPress={() => onChange(!value)}
       style={styles.toggle}
     >
-      <View
+      <Box
         style={[
           styles.track,
           value && styles.on,
           { backgroundColor: value ? colors.primary : colors.outline },
         ]}
       >
-        <View style={[styles.knob, { backgroundColor: colors.onFill }]} />
-      </View>
+        <Box style={[styles.knob, { backgroundColor: colors.onFill }]} />
+      </Box>
       <Text style={styles.words}>{text}</Text>
     </Touch>
   );

@@ -1,11 +1,13 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { Box } from './Box';
+import type { BoxProps } from './boxProps';
 
-export function Card({ style, ...props }: ViewProps) {
+export function Card({ style, ...props }: BoxProps) {
   const colors = useColors();
   return (
-    <View
+    <Box
       {...props}
       style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }, style]}
     />

@@ -1,12 +1,14 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme/metrics';
+import { Box } from './Box';
+import type { BoxProps } from './boxProps';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   wrap?: boolean;
 }
 
 export function Row({ wrap, style, ...props }: Props) {
-  return <View {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+  return <Box {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({
