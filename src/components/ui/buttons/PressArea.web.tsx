@@ -17,6 +17,7 @@ export function PressArea(props: PressAreaProps) {
   function land({ currentTarget, button, pointerType, timeStamp }: PointerEvent) {
     if (button !== 0 || props.disabled) return;
     presses.set(currentTarget, { byMouse: pointerType === 'mouse', downAtMs: timeStamp });
+    // This spares a render. If the style changes under the finger, the look ends early.
     currentTarget.classList.add(cssClass(pressedStyle));
     onPressIn();
   }
