@@ -24,6 +24,8 @@ export function openProject(projectId: string) {
 }
 
 export function leaveProject() {
+  // Both the list and the closing editor ask, and a second interruption would start the stop again.
+  if (!useEditorStore.getState().projectId) return;
   player.interrupt();
   editor.close();
   void storage.flush();
