@@ -47,6 +47,6 @@ const VIEW = cssClass({
 /** Lays a plain element out as a View, for a style whose values are CSS's too. */
 export function likeView(style: StyleProp<ViewStyle>, otherClass = '') {
   // These two differ from card to card, so they would make classes without end.
-  const { left, width, ...look } = StyleSheet.flatten([style]) as CSSProperties;
+  const { left, width, ...look } = StyleSheet.flatten(style) as CSSProperties;
   return { className: `${VIEW} ${cssClass(look)} ${otherClass}`, style: { left, width } };
 }
